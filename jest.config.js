@@ -1,0 +1,75 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// Workers inherit the variable. Set TZ to run the suite in another time zone.
+process.env.TZ ??= 'UTC';
+
+const ESM_PACKAGE_PREFIXES = [
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'expo',
+  'internmap',
+  'lucide-react-native',
+  'react-native',
+  'standard-navigation',
+  'tinybase',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ESM_PACKAGE_PREFIXES.join('|')})`,
+    // Babel loads these two itself, so transforming them would be re-entrant.
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createScriptTransform(platform) {
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    // Jest runs CommonJS, where import() is unavailable.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] };
+}
+
+function createPhoneProject(platform, preset) {
+  // Watch plugins are a global option, which a project must not set.
+  const { watchPlugins: _watchPlugins, ...presetOptions } = preset;
+  return {
+    ...presetOptions,
+    ...sharedOptions,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/platform/phone/**/*.test.ts'],
+    testPathIgnorePatterns: ['<rootDir>/test/browser/'],
+    transform: { ...createScriptTransform(platform), ...preset.transform },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setup/all-projects.ts',
+      '<rootDir>/test/support/setup/native-mocks.ts',
+      '<rootDir>/test/support/setup/rendering.ts',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/browser/', '<rootDir>/test/platform/phone/'],
+      transform: createScriptTransform('ios'),
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup/all-projects.ts'],
+    },
+    createPhoneProject('ios', iosPreset),
+    createPhoneProject('android', androidPreset),
+  ],
+};
