@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ButtonRow, type ButtonRowProps } from './button-row';
+import { Stack } from './stack';
+import { Text } from './text';
+import { spacing } from './tokens';
+
+interface BottomBarProps extends ButtonRowProps {
+  /** A line above the buttons, such as the reason why one is disabled. */
+  hint?: string;
+  /** Extra controls above the buttons. */
+  children?: ReactNode;
+}
+
+/** Pass it as `bottomBar` of `Screen`. */
+export function BottomBar({ hint, primary, secondary, children }: BottomBarProps): ReactElement {
+  return (
+    <Stack gap="sm" style={styles.bar}>
+      {children}
+      {!!hint && (
+        <Text variant="caption" color="secondary" align="center" aria-live="polite">
+          {hint}
+        </Text>
+      )}
+      {(primary ?? secondary) && <ButtonRow primary={primary} secondary={secondary} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
