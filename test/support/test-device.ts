@@ -59,12 +59,17 @@ export class TestDevice extends SystemUi {
     this.incomingFiles.emit(this.createExternalFile(bytes));
   }
 
-  /** Terminates the process without warning, clears injected faults, and starts a new process. */
-  async restart() {
+  /** Ends the process without warning: its later calls have no effect and never settle. */
+  terminate() {
     this.launch.appProcess.terminate();
     this.incomingFiles.removeListeners();
     this.lifecycleListeners.clear();
     this.notificationScheduler.taps.removeListeners();
+  }
+
+  /** Terminates the process, clears injected faults, and starts a new process. */
+  async restart() {
+    this.terminate();
     // Lets a database call that is already in flight finish before its connection closes.
     await new Promise((resolve) => setTimeout(resolve, 0));
     await this.launch.storage.closeDatabases();

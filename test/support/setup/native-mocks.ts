@@ -29,3 +29,8 @@ jest.mock('expo-font', () => ({
 
 // Keeps `source` and `onLoad` on the element, so a test can read the URI or fire the load event.
 jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').Image }));
+
+// The iOS module ignores its listeners. With Android's, a test can go back on both presets.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
