@@ -19,7 +19,7 @@ export async function createTestImage(
   const sharp = await loadSharp();
   const image = sharp(pixels, { raw: { width: 4, height: 4, channels: 3 } })
     .resize(Math.round(size.width), Math.round(size.height), { fit: 'fill', kernel: 'nearest' })
-    .toFormat(format);
+    .toFormat(format === 'jpg' ? 'jpeg' : 'png');
   return new Uint8Array(await image.toBuffer());
 }
 
