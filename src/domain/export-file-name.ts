@@ -1,0 +1,30 @@
+import type { AuditDetails } from './audit-data';
+
+// File systems allow 255 bytes, and one code point takes up to 4.
+const maxPartByteCount = 80;
+
+function toFileNamePart(text: string): string {
+  const characters = [
+    ...text
+      .replace(/[\p{Cc}\p{Cf}/\\:*?"<>|#%[\]\s]+/gu, ' ')
+      .replace(/^[\s.]+/, '')
+      .trim(),
+  ];
+  const encoder = new TextEncoder();
+  while (encoder.encode(characters.join('')).length > maxPartByteCount) characters.pop();
+  return characters.join('').replace(/[\s.]+$/, '');
+}
+
+/** Returns a readable name that is valid on phones and on Windows. */
+export function createExportFileName(parts: readonly string[], extension: string): string {
+  return `${parts.map(toFileNamePart).filter(Boolean).join(' - ')}.${extension}`;
+}
+
+/** Returns "title - location - date - suffix.extension". `suffix` is at most 40 bytes. */
+export function createAuditFileName(details: AuditDetails, extension: string, suffix = ''): string {
+  const { audit, profile } = details;
+  return createExportFileName(
+    [audit.title, profile.location.name, audit.auditDate, suffix],
+    extension,
+  );
+}

@@ -1,0 +1,90 @@
+import type { AuditData } from './audit-data';
+import { isActive } from './finding-state';
+import { groupRecords } from './record-list';
+import type { Finding } from './records/finding';
+import type { FindingResponse, ResponseOutcome } from './records/response';
+import type { Review } from './records/review';
+import { compareByRevision } from './revision';
+
+/** A finding with its responses and reviews, each oldest first. */
+export interface FindingHistory {
+  finding: Finding;
+  sentResponses: FindingResponse[];
+  /** Exists only on the auditee's device. */
+  unsentResponse: FindingResponse | null;
+  reviews: Review[];
+}
+
+export type HistoryEntry =
+  { kind: 'response'; response: FindingResponse } | { kind: 'review'; review: Review };
+
+export const outcomeLabels: Record<ResponseOutcome, string> = {
+  fixed: 'Fixed',
+  in_progress: 'In progress',
+  disputed: 'Disputed',
+};
+
+export function getReviewLabel(review: Review): string {
+  if (review.isVerifiedOnSite) return 'Verified on site';
+  return { approved: 'Approved', flagged: 'Flagged', reopened: 'Reopened' }[review.decision];
+}
+
+/** Returns one history for each element of `data.findings`, in the same order. */
+export function getFindingHistories(data: AuditData): FindingHistory[] {
+  const responsesByFindingId = groupRecords(data.responses, ({ findingId }) => findingId);
+  const reviewsByFindingId = groupRecords(data.reviews, ({ findingId }) => findingId);
+  return data.findings.map((finding) => {
+    const responses = (responsesByFindingId.get(finding.id) ?? []).sort(compareByRevision);
+    return {
+      finding,
+      sentResponses: responses.filter(({ sentAt }) => sentAt !== null),
+      unsentResponse: responses.find(({ sentAt }) => sentAt === null) ?? null,
+      reviews: (reviewsByFindingId.get(finding.id) ?? []).sort(compareByRevision),
+    };
+  });
+}
+
+export function getFindingHistory(data: AuditData, findingId: string): FindingHistory {
+  const findings = data.findings.filter(({ id }) => id === findingId);
+  const [history] = getFindingHistories({ ...data, findings });
+  if (!history) {
+    throw new Error(`findingId ${findingId} does not belong to auditId ${data.audit.id}`);
+  }
+  return history;
+}
+
+export function getUnreviewedResponses(history: FindingHistory): FindingResponse[] {
+  const coveredIds = new Set(history.reviews.flatMap(({ responseIds }) => responseIds));
+  return history.sentResponses.filter(({ id }) => !coveredIds.has(id));
+}
+
+export function isAwaitingReview(history: FindingHistory): boolean {
+  return isActive(history.finding) && getUnreviewedResponses(history).length > 0;
+}
+
+/** Returns each author's latest sent response, the newest first. */
+export function getLatestResponses(history: FindingHistory): FindingResponse[] {
+  const latestByAuthor = new Map(
+    history.sentResponses.map((response) => [response.authorName.toLowerCase(), response]),
+  );
+  return [...latestByAuthor.values()].sort(compareByRevision).reverse();
+}
+
+/**
+ * Puts each response before the first review that covers it, and unreviewed responses last.
+ * Timestamps are not compared, because they come from the clocks of different devices.
+ */
+export function getHistoryEntries(history: FindingHistory): HistoryEntry[] {
+  const entries: HistoryEntry[] = [];
+  let remainingResponses = history.sentResponses;
+  for (const review of history.reviews) {
+    const isCovered = ({ id }: FindingResponse): boolean => review.responseIds.includes(id);
+    for (const response of remainingResponses.filter(isCovered)) {
+      entries.push({ kind: 'response', response });
+    }
+    entries.push({ kind: 'review', review });
+    remainingResponses = remainingResponses.filter((response) => !isCovered(response));
+  }
+  for (const response of remainingResponses) entries.push({ kind: 'response', response });
+  return entries;
+}

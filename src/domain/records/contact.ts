@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { maxTextLengths } from '../limits';
+import { createRequiredTextSchema, createTextSchema, idSchema } from './fields';
+
+export const contactSchema = z.object({
+  id: idSchema,
+  name: createRequiredTextSchema(maxTextLengths.name, 'Enter a name.'),
+  role: createTextSchema(maxTextLengths.name),
+  phone: createTextSchema(maxTextLengths.name),
+  email: createTextSchema(maxTextLengths.email).regex(
+    /^$|^[^\s@]+@[^\s@]+$/,
+    'Enter an address such as name@example.com.',
+  ),
+});
+
+export type Contact = z.infer<typeof contactSchema>;

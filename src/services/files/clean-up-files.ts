@@ -1,0 +1,9 @@
+import type { ServiceContext } from '../service-context';
+import { deleteUnreferencedImages } from './delete-unreferenced-images';
+import { deleteEarlierJobFiles } from './run-file-job';
+
+/** Deletes what earlier launches left behind. Runs once, after start-up. */
+export async function cleanUpFiles(context: ServiceContext): Promise<void> {
+  await deleteEarlierJobFiles(context);
+  await deleteUnreferencedImages(context);
+}

@@ -1,0 +1,21 @@
+import { getDraftId } from '../../domain/records/draft';
+import { applyReview, type ReviewInput } from '../../domain/review-rules';
+import { changeAudit } from '../audits/change-audit';
+import type { ServiceContext } from '../service-context';
+
+export interface ReviewFindingInput extends Pick<ReviewInput, 'findingId' | 'note' | 'photos'> {
+  decision: 'approved' | 'flagged';
+}
+
+export async function reviewFinding(
+  context: ServiceContext,
+  auditId: string,
+  input: ReviewFindingInput,
+): Promise<void> {
+  await changeAudit(
+    context,
+    auditId,
+    (data, change) => applyReview(data, input, change),
+    getDraftId('review', input.findingId),
+  );
+}

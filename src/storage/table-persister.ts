@@ -1,0 +1,114 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { DpcTabular } from 'tinybase/persisters';
+import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
+import { createStore, type Store, type Tables } from 'tinybase/store';
+
+import type { Database, SqlRow, SqlValue } from '../platform/database';
+import type { TableName } from './tables';
+
+/** The rows of one table in which `column` has one of `ids`. Without `column`, all rows. */
+export interface RowSelection {
+  tableName: TableName;
+  column?: 'id' | 'auditId';
+  ids?: readonly string[];
+}
+
+/** The persister takes its condition as SQL text without parameters. */
+function toCondition({ column, ids = [] }: RowSelection): `${string}$tableName${string}` {
+  if (!column) return '$tableName.id IS NOT NULL';
+  const invalidId = ids.find((id) => !/^[\w:-]+$/.test(id));
+  if (invalidId !== undefined) throw new Error(`id ${JSON.stringify(invalidId)} is not valid`);
+  return `$tableName.${column} IN (${ids.map((id) => `'${id}'`).join(',')})`;
+}
+
+/**
+ * The persister issues a transaction's statements concurrently, so after one failure the others
+ * could commit on their own. Chaining them makes every later statement reject, except ROLLBACK.
+ */
+function createChainedConnection(database: Database): SQLiteDatabase {
+  let previousStatement: Promise<unknown> = Promise.resolve();
+  async function getAllAsync(sql: string, parameters: SqlValue[]): Promise<SqlRow[]> {
+    if (sql === 'ROLLBACK') {
+      await Promise.allSettled([previousStatement]);
+      return database.isInTransaction() ? database.query(sql) : [];
+    }
+    const statement = previousStatement.then(() => database.query(sql, parameters));
+    previousStatement = statement;
+    return statement;
+  }
+  // Without auto-load, getAllAsync is the only method of SQLiteDatabase that the persister calls.
+  return { getAllAsync } as SQLiteDatabase;
+}
+
+function rethrowError(error: unknown): never {
+  throw error;
+}
+
+async function runPersister(
+  database: Database,
+  store: Store,
+  operation: 'load' | 'save',
+  tables: DpcTabular['tables'],
+): Promise<void> {
+  const persister = createExpoSqlitePersister(
+    store,
+    createChainedConnection(database),
+    { mode: 'tabular', tables },
+    undefined,
+    rethrowError,
+  );
+  try {
+    await persister[operation]();
+  } finally {
+    await persister.destroy();
+  }
+}
+
+/** TinyBase drops an invalid cell silently, which would store NULL in its column. */
+function rejectInvalidCells(store: Store): () => void {
+  const invalidCellNames: string[] = [];
+  store.addInvalidCellListener(null, null, null, (_store, tableId, rowId, cellId) => {
+    if (cellId !== undefined) invalidCellNames.push(`${tableId}/${rowId}/${cellId}`);
+  });
+  return () => {
+    if (invalidCellNames.length > 0) {
+      throw new Error(`TinyBase rejected the cells ${invalidCellNames.join(', ')}`);
+    }
+  };
+}
+
+export async function loadTables(
+  database: Database,
+  selections: readonly RowSelection[],
+): Promise<Tables> {
+  const store = createStore();
+  const assertValidCells = rejectInvalidCells(store);
+  const load = Object.fromEntries(
+    selections.map((selection) => [
+      selection.tableName,
+      { tableId: selection.tableName, rowIdColumnName: 'id', condition: toCondition(selection) },
+    ]),
+  );
+  await runPersister(database, store, 'load', { load });
+  assertValidCells();
+  return store.getTables();
+}
+
+/** In one SQL transaction, upserts the rows of `tables` and deletes the other selected rows. */
+export async function saveTables(
+  database: Database,
+  selections: readonly RowSelection[],
+  tables: Tables,
+): Promise<void> {
+  const store = createStore();
+  const assertValidCells = rejectInvalidCells(store);
+  store.setTables(tables);
+  assertValidCells();
+  const save = Object.fromEntries(
+    selections.map((selection) => [
+      selection.tableName,
+      { tableName: selection.tableName, rowIdColumnName: 'id', condition: toCondition(selection) },
+    ]),
+  );
+  await runPersister(database, store, 'save', { save });
+}
