@@ -32,7 +32,7 @@ function getButtonColors(
 ): { fill: string; content: ColorRole } {
   if (variant === 'plain')
     return { fill: 'transparent', content: isDisabled ? 'secondary' : 'accent' };
-  if (isDisabled) return { fill: theme.tones.neutral.fill, content: 'secondary' };
+  if (isDisabled) return { fill: theme.tones.neutral.fill, content: 'neutral' };
   if (variant === 'filled') return { fill: theme.colors.accent, content: 'onAccent' };
   const tone = variant === 'tonal' ? 'info' : variant;
   return { fill: theme.tones[tone].fill, content: tone };

@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
-  tall: { flexBasis: '45%', paddingVertical: spacing.lg },
+  tall: { flexBasis: '45%', justifyContent: 'flex-start', paddingVertical: spacing.lg },
   selected: {
     borderColor: colors.accent,
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,

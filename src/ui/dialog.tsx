@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toneIcons } from './banner';
 import { IconTile } from './icon-tile';
@@ -26,7 +25,7 @@ export function Dialog({ title, message, tone, actions, children }: DialogProps)
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + spacing.lg, marginBottom: insets.bottom + spacing.lg };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <View style={styles.container}>
       <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, margins]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -46,7 +45,7 @@ export function Dialog({ title, message, tone, actions, children }: DialogProps)
           </Stack>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -9,6 +9,8 @@ import {
   type ReactNode,
 } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from './theme';
 import { ToastProvider } from './toast';
 
@@ -92,8 +94,12 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
 function OverlayLayer({ layer, isTop }: { layer: Layer; isTop: boolean }): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
-    <View
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content already includes.
+      keyboardVerticalOffset={-insets.bottom}
       style={StyleSheet.absoluteFill}
       collapsable={false}
       aria-hidden={!isTop}
@@ -106,7 +112,7 @@ function OverlayLayer({ layer, isTop }: { layer: Layer; isTop: boolean }): React
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       {layer.content}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

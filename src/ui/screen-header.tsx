@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from './button';
 import { IconButton } from './icon-button';
 import { Row } from './stack';
 import { Text } from './text';
-import { sizes, spacing } from './tokens';
+import { radii, sizes, spacing } from './tokens';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -11,7 +12,7 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
   /** Shows a "Close" button, for an editor or a modal flow. */
   onClose?: () => void;
-  /** Trailing `IconButton`s or compact `Button`s. */
+  /** Trailing `IconButton`s or a `HeaderButton`. */
   actions?: ReactNode;
 }
 
@@ -56,7 +57,24 @@ export function CompactHeader({
   );
 }
 
+/** A text action of a header, tonal by default, aligned with the content edge. */
+export function HeaderButton({
+  variant = 'tonal',
+  ...buttonProps
+}: Omit<ButtonProps, 'size' | 'style'>): ReactElement {
+  return (
+    <Button
+      {...buttonProps}
+      variant={variant}
+      size="compact"
+      style={variant === 'plain' ? styles.plainButton : styles.tintedButton}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  plainButton: { marginRight: spacing.xs },
+  tintedButton: { marginRight: spacing.md, borderRadius: radii.pill },
   header: { minHeight: sizes.primaryTouchTarget, paddingHorizontal: spacing.xs },
   largeHeader: { paddingLeft: spacing.lg },
   side: { flexGrow: 1, minWidth: sizes.touchTarget },

@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
                 {option.label}
               </Text>
               {option.count !== undefined && (
-                <Text variant="captionStrong" color="neutral">
+                <Text variant="bodySmall" color="neutral">
                   {option.count}
                 </Text>
               )}

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
@@ -34,11 +33,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isFixed = layout === 'fixed';
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-    >
+    <View style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
       <Animated.View
         role="dialog"
         aria-modal
@@ -69,7 +64,7 @@ export function Sheet({
           </Stack>
         )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
