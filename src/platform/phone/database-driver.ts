@@ -1,0 +1,34 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { type FilePath, getFileName } from '../../domain/file-path';
+import type { Database, DatabaseDriver, SqlRow } from '../database';
+import { getParentUri, resolveAbsolutePath, resolveFileUri } from './file-uri';
+
+async function openDatabase(path: FilePath): Promise<Database> {
+  // Both native modules parse the joined directory and name as a URI. The default connection cache
+  // would share one connection, and its open transaction, between callers.
+  const connection = await openDatabaseAsync(
+    encodeURIComponent(getFileName(path)),
+    { useNewConnection: true },
+    getParentUri(resolveFileUri(path)),
+  );
+
+  return {
+    // An array binds by parameter index, whatever the placeholder style.
+    query: (sql, parameters = []) => connection.getAllAsync<SqlRow>(sql, [...parameters]),
+    executeScript: (sql) => connection.execAsync(sql),
+    isInTransaction: () => connection.isInTransactionSync(),
+    async writeSnapshot(targetPath) {
+      await connection.runAsync('VACUUM INTO ?', [resolveAbsolutePath(targetPath)]);
+    },
+    async attachDatabase(attachedPath, schemaName) {
+      await connection.runAsync('ATTACH DATABASE ? AS ?', [
+        resolveAbsolutePath(attachedPath),
+        schemaName,
+      ]);
+    },
+    close: () => connection.closeAsync(),
+  };
+}
+
+export const databaseDriver: DatabaseDriver = { openDatabase };
