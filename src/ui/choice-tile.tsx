@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Row } from './stack';
@@ -21,6 +21,9 @@ interface ChoiceTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Width of a tall tile at fontScale 1. It scales with the text, so that large text stacks tiles. */
+const TALL_TILE_WIDTH = 136;
+
 /** One radio option of a `ChoiceGroup`. */
 export function ChoiceTile({
   label,
@@ -33,6 +36,7 @@ export function ChoiceTile({
   style,
 }: ChoiceTileProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="radio"
@@ -41,7 +45,12 @@ export function ChoiceTile({
       accessibilityHint={description}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={[styles.tile, icon && styles.tall, isSelected && styles.selected, style]}
+      style={[
+        styles.tile,
+        icon && [styles.tall, { flexBasis: TALL_TILE_WIDTH * fontScale }],
+        isSelected && styles.selected,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} color="accent" size={24} />}
       <Row>
@@ -89,7 +98,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
-  tall: { flexBasis: '45%', justifyContent: 'flex-start', paddingVertical: spacing.lg },
+  tall: { justifyContent: 'flex-start', paddingVertical: spacing.lg },
   selected: {
     borderColor: colors.accent,
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,

@@ -73,9 +73,9 @@ export function HeaderButton({
 }
 
 const styles = StyleSheet.create({
-  plainButton: { marginRight: spacing.xs },
-  tintedButton: { marginRight: spacing.md, borderRadius: radii.pill },
+  plainButton: { flexShrink: 1, marginRight: spacing.xs },
+  tintedButton: { flexShrink: 1, marginRight: spacing.md, borderRadius: radii.pill },
   header: { minHeight: sizes.primaryTouchTarget, paddingHorizontal: spacing.xs },
   largeHeader: { paddingLeft: spacing.lg },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget },
+  side: { flexGrow: 1, maxWidth: '50%', minWidth: sizes.touchTarget },
 });
