@@ -1,0 +1,6 @@
+/// <reference types="expo/types/metro-require" />
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
