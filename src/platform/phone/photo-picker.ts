@@ -9,7 +9,7 @@ import {
 
 import type { PhotoPicker, PhotoPickerResult } from '../images';
 import { hasErrorCode } from './error-code';
-import type { PickedFileStore } from './picked-file-store';
+import { deleteExpiredDirectory, type PickedFileStore } from './picked-file-store';
 
 // Below quality 1 the picker decodes and compresses the photo at full resolution.
 const pickerOptions: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -18,6 +18,8 @@ export function createPhotoPicker(pickedFileStore: PickedFileStore): PhotoPicker
   async function convertResult(result: ImagePickerResult): Promise<PhotoPickerResult> {
     if (result.canceled) return { status: 'cancelled' };
     const files = await pickedFileStore.moveFiles(result.assets.map((asset) => asset.uri));
+    // Android returns a copy of a camera photo and leaves the original, with its GPS tags.
+    await deleteExpiredDirectory('cache/ImagePicker');
     return { status: 'picked', files };
   }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { type FilePath, joinPath } from '../../domain/file-path';
 import type { ExternalFile } from '../file-system';
 import { fileSystem, moveUri } from './file-system';
-import { resolveFileUri } from './file-uri';
+import { isFileUri, resolveFileUri } from './file-uri';
 
 const storeDirectory: FilePath = 'cache/picked-files';
 const retainedBatchCount = 5;
@@ -41,6 +41,9 @@ export function createPickedFileStore(): PickedFileStore {
 }
 
 async function moveToDirectory(sourceUri: string, directory: FilePath): Promise<ExternalFile> {
+  // The Android gallery returns its own `content:` URI for a file of unknown type.
+  if (!isFileUri(sourceUri)) return { uri: sourceUri };
+
   // Image loaders cache by URI, so a path is never reused.
   const targetPath = joinPath(directory, `${randomUUID()}${getExtension(sourceUri)}`);
   await moveUri(sourceUri, targetPath);
@@ -52,7 +55,7 @@ function getExtension(uri: string): string {
 }
 
 /** A failed cleanup must not discard a new photo. The next launch tries again. */
-async function deleteExpiredDirectory(path: FilePath): Promise<void> {
+export async function deleteExpiredDirectory(path: FilePath): Promise<void> {
   try {
     await fileSystem.deleteEntry(path);
   } catch (error) {
