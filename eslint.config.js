@@ -45,6 +45,7 @@ const NATIVE_SERVICE_IMPORTS = {
     '^react-native-(share|view-shot|zip-archive)',
     '^@react-native-community/datetimepicker',
   ].join('|'),
+  allowTypeImports: true,
   message: 'Native service modules belong in src/platform/phone.',
 };
 
