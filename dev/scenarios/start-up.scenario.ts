@@ -22,4 +22,22 @@ export const scenarios: Scenario[] = [
       };
     },
   },
+  {
+    name: 'start-up-unexpected-error',
+    prepare({ platform: { appShell } }) {
+      const expectedError = new Error('hideSplashScreen failed');
+      // The navigator's first effect makes this call, inside the error boundary.
+      const { hideSplashScreen } = appShell;
+      appShell.hideSplashScreen = () => {
+        appShell.hideSplashScreen = hideSplashScreen;
+        throw expectedError;
+      };
+      // React logs the errors that a boundary catches, and a console error fails a scenario.
+      const logError = console.error;
+      console.error = (...values: unknown[]) => {
+        if (!values.includes(expectedError)) logError(...values);
+      };
+    },
+    open: (driver) => driver.waitForText('Something went wrong'),
+  },
 ];
