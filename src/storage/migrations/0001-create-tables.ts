@@ -1,3 +1,6 @@
+import { oversightIndexes } from './oversight-indexes';
+import { captureIndexes } from './capture-indexes';
+import { listIndexes } from './list-indexes';
 // Foreign keys are deferred because the persister writes tables in no particular order.
 const deferred = 'DEFERRABLE INITIALLY DEFERRED';
 
@@ -331,6 +334,9 @@ export const createTablesSql = [
   directoryTables,
   settingsTables,
   auditTables,
+  oversightIndexes,
+  captureIndexes,
+  listIndexes,
   ...auditIdTriggers,
   supersededTriggers,
   imageCleanupTables,

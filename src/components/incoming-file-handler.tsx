@@ -1,0 +1,4 @@
+// TEMPORARY
+export function IncomingFileHandler(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export interface FindingFilter {
+  locationId?: string;
+}
