@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -28,8 +29,9 @@ export interface DraftForm<Values extends FieldValues> {
   /** Writes the draft at once. Pass true before a photo picker opens, and false after it closes. */
   saveDraftNow: (isAwaitingPhoto: boolean) => Promise<void>;
   /**
-   * Validates the form and calls `save`, whose service must delete the draft. If `save` resolves
-   * with true, so does this, and the screen can then be left without a question.
+   * Waits for any photo that is being processed, validates the form and calls `save`, whose
+   * service must delete the draft. If `save` resolves with true, so does this, and the screen can
+   * then be left without a question. A call while an earlier one is pending resolves with false.
    */
   submitForm: (save: (values: Values) => Promise<boolean>) => Promise<boolean>;
   /** Stops writing the draft and asking before leaving, such as after the record is deleted. */
@@ -46,6 +48,10 @@ export function useDraftForm<Values extends FieldValues>(
   const { confirm } = useDialogs();
   const { showToast } = useToast();
   const isFinishedRef = useRef(false);
+  const isSubmittingRef = useRef(false);
+  const isSavingRef = useRef(false);
+  // Locked from the opening of a picker until its photos are in the form.
+  const [photoMutex] = useState(() => new Mutex());
   const isAwaitingPhotoRef = useRef(draft?.isAwaitingPhoto ?? false);
   const [initialJson] = useState(() => JSON.stringify(initialValues));
   const [startValues] = useState(() =>
@@ -64,7 +70,7 @@ export function useDraftForm<Values extends FieldValues>(
   }
 
   async function writeDraft(): Promise<void> {
-    if (isFinishedRef.current) return;
+    if (isFinishedRef.current || isSavingRef.current) return;
     const { photos = [], ...formValues } = form.getValues();
     const isAwaitingPhoto = isAwaitingPhotoRef.current;
     try {
@@ -91,7 +97,7 @@ export function useDraftForm<Values extends FieldValues>(
   async function confirmLeaving(): Promise<boolean> {
     if (isFinishedRef.current) return true;
     const isConfirmed =
-      !hasChanges() ||
+      (!hasChanges() && !photoMutex.isLocked()) ||
       (await confirm({
         title: 'Discard your changes?',
         message: 'What you entered here has not been saved.',
@@ -110,24 +116,33 @@ export function useDraftForm<Values extends FieldValues>(
     void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
-  return {
-    form,
-    finishEditing,
-    saveDraftNow(isAwaitingPhoto) {
-      isAwaitingPhotoRef.current = isAwaitingPhoto;
-      cancelWrite();
-      return writeDraft();
-    },
-    async submitForm(save) {
-      if (isFinishedRef.current) return false;
-      let isSaved = false;
+  async function saveDraftNow(isAwaitingPhoto: boolean): Promise<void> {
+    isAwaitingPhotoRef.current = isAwaitingPhoto;
+    if (isAwaitingPhoto && !photoMutex.isLocked()) void photoMutex.acquire();
+    cancelWrite();
+    await writeDraft();
+    if (!isAwaitingPhoto) photoMutex.release();
+  }
+
+  async function submitForm(save: (values: Values) => Promise<boolean>): Promise<boolean> {
+    if (isSubmittingRef.current) return false;
+    isSubmittingRef.current = true;
+    let isSaved = false;
+    try {
+      await photoMutex.waitForUnlock();
+      await flushWrite();
+      // A draft written after `save` has deleted it would reopen the editor at the next launch.
+      isSavingRef.current = true;
       await form.handleSubmit(async (values) => {
-        // A draft written after `save` has deleted it would reopen the editor at the next launch.
-        await flushWrite();
         isSaved = !isFinishedRef.current && (await save(values));
-        if (isSaved) finishEditing();
       })();
-      return isSaved;
-    },
-  };
+    } finally {
+      isSubmittingRef.current = false;
+      isSavingRef.current = false;
+    }
+    if (isSaved) finishEditing();
+    return isSaved;
+  }
+
+  return { form, finishEditing, saveDraftNow, submitForm };
 }
