@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen';
+import { QueryScreen } from '../../components/query-screen';
+import { useAuditDetails } from '../../hooks/use-audit-details';
+import type { ScreenProps } from '../../navigation/routes';
+import { SignatureForm } from './signature-form';
 
-// TEMPORARY
-export function SignatureScreen(): ReactElement {
-  return <Screen title="Signature" />;
+export function SignatureScreen({ route }: ScreenProps<'Signature'>): ReactElement {
+  const query = useAuditDetails(route.params.auditId);
+  return (
+    <QueryScreen query={query}>
+      {(details) => <SignatureForm key={details.audit.id} details={details} />}
+    </QueryScreen>
+  );
 }
