@@ -10,9 +10,17 @@ import { discardDraft } from '../services/drafts/discard-draft';
 import { saveDraft } from '../services/drafts/save-draft';
 import { runInBackground } from '../services/run-in-background';
 import { useToast } from '../ui/toast';
-import { useDialogs } from '../ui/use-dialogs';
+import { useDialogs, type ConfirmRequest } from '../ui/use-dialogs';
 import { useDebouncedWrite } from './use-debounced-write';
 import { useServiceContext } from './use-service-context';
+
+export const discardChangesRequest: ConfirmRequest = {
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 export interface DraftFormOptions<Values extends FieldValues> {
   target: Pick<Draft, 'kind' | 'recordId' | 'auditId'>;
@@ -97,14 +105,7 @@ export function useDraftForm<Values extends FieldValues>(
   async function confirmLeaving(): Promise<boolean> {
     if (isFinishedRef.current) return true;
     const isConfirmed =
-      (!hasChanges() && !photoMutex.isLocked()) ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+      (!hasChanges() && !photoMutex.isLocked()) || (await confirm(discardChangesRequest));
     if (!isConfirmed) return false;
     finishEditing();
     void runInBackground('discardDraft', () => discardDraft(context, target));

@@ -19,10 +19,11 @@ interface OverlayController {
    * Shows a `Sheet` or `Dialog` and resolves with the argument of `close`, or with undefined when
    * dismissed. `render` runs once, so state and hooks belong in the component that it returns.
    * With `isDismissible` false, the scrim and the Android back button do not close the layer.
+   * With `confirmDismiss`, they close it only if that function resolves with true.
    */
   showOverlay: <Result = void>(
     render: (close: (result?: Result) => void) => ReactNode,
-    options?: { isDismissible?: boolean },
+    options?: { isDismissible?: boolean; confirmDismiss?: () => Promise<boolean> },
   ) => Promise<Result | undefined>;
 }
 
@@ -47,17 +48,20 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
   const controller = useMemo<OverlayController>(
     () => ({
-      showOverlay: (render, { isDismissible = true } = {}) =>
+      showOverlay: (render, { isDismissible = true, confirmDismiss } = {}) =>
         new Promise((resolve) => {
           const id = nextLayerId.current++;
           const close: Parameters<typeof render>[0] = (result) => {
             setLayers((current) => current.filter((layer) => layer.id !== id));
             resolve(result);
           };
+          const dismiss = async (): Promise<void> => {
+            if (!confirmDismiss || (await confirmDismiss())) close();
+          };
           const layer = {
             id,
             content: render(close),
-            dismiss: isDismissible ? () => close() : undefined,
+            dismiss: isDismissible ? () => void dismiss() : undefined,
           };
           Keyboard.dismiss();
           setLayers((current) => [...current, layer]);
