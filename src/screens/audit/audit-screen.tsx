@@ -1,8 +1,24 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen';
+import { QueryScreen } from '../../components/query-screen';
+import type { AuditDetails } from '../../domain/audit-data';
+import { useAuditDetails } from '../../hooks/use-audit-details';
+import type { ScreenProps } from '../../navigation/routes';
+import { AuditOverview } from './audit-overview';
 
-// TEMPORARY
-export function AuditScreen(): ReactElement {
-  return <Screen title="Audit" />;
+export function AuditScreen({ route }: ScreenProps<'Audit'>): ReactElement {
+  return <StoredAudit key={route.params.auditId} auditId={route.params.auditId} />;
+}
+
+function StoredAudit({ auditId }: { auditId: string }): ReactElement {
+  const query = useAuditDetails(auditId);
+  // Stays on screen during the transition that follows the deletion.
+  const [deletedDetails, setDeletedDetails] = useState<AuditDetails>();
+  return (
+    <QueryScreen query={{ ...query, data: query.data ?? deletedDetails ?? query.data }}>
+      {(details) => (
+        <AuditOverview details={details} onDeleting={() => setDeletedDetails(details)} />
+      )}
+    </QueryScreen>
+  );
 }

@@ -1,0 +1,43 @@
+import type { AuditData } from './audit-data';
+import type { Timestamp } from './calendar-date';
+
+export interface LastEvent {
+  label: string;
+  occurredAt: Timestamp;
+}
+
+/** Returns the event that gave an owned audit its status. */
+export function getLastEvent(data: AuditData): LastEvent {
+  const { audit, signatures, bundleLog, reviews, statusEvents } = data;
+  const findTransferTime = (direction: 'exported' | 'imported'): Timestamp | undefined =>
+    bundleLog.filter((entry) => entry.direction === direction).at(-1)?.occurredAt;
+  const createEvent = (label: string, occurredAt?: Timestamp | null): LastEvent => ({
+    label,
+    occurredAt: occurredAt ?? audit.updatedAt,
+  });
+  switch (audit.status) {
+    case 'draft':
+      return createEvent(audit.updatedAt === audit.createdAt ? 'Started' : 'Last change');
+    case 'signed':
+      return createEvent(
+        'Signed off',
+        signatures.find(({ id }) => id === audit.auditorSignatureId)?.signedAt,
+      );
+    case 'sent':
+      return createEvent('Bundle sent', findTransferTime('exported'));
+    case 'responded':
+      return createEvent('Response received', findTransferTime('imported'));
+    case 'in_review': {
+      const reviewedAt = reviews.reduce(
+        (latest, review) => (review.reviewedAt > latest ? review.reviewedAt : latest),
+        '',
+      );
+      const reopenedAt = statusEvents.at(-1)?.occurredAt ?? '';
+      return reopenedAt >= reviewedAt
+        ? createEvent('Reopened', reopenedAt || null)
+        : createEvent('Last review', reviewedAt);
+    }
+    case 'closed':
+      return createEvent('Closed out', audit.closedAt);
+  }
+}

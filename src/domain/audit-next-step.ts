@@ -1,0 +1,33 @@
+import type { AuditData } from './audit-data';
+import { canClose } from './audit-status';
+import { getFindingHistories, isAwaitingReview } from './finding-history';
+import { isOpen } from './finding-state';
+
+export type AuditStep =
+  | 'addFinding'
+  | 'signOff'
+  | 'sendRequest'
+  | 'importResponse'
+  | 'review'
+  | 'sendFlagged'
+  | 'close'
+  | 'sendClosure'
+  | 'export';
+
+/** True if the site team holds a copy of the closed audit that has not been told so. */
+function needsClosureNotice({ bundleLog }: AuditData): boolean {
+  const lastExport = bundleLog.filter(({ direction }) => direction === 'exported').at(-1);
+  return lastExport?.purpose === 'request';
+}
+
+/** Returns what the auditor of an owned audit most likely does next. */
+export function getNextStep(data: AuditData): AuditStep {
+  const { audit, findings } = data;
+  if (audit.status === 'closed') return needsClosureNotice(data) ? 'sendClosure' : 'export';
+  if (audit.status === 'draft') return findings.length === 0 ? 'addFinding' : 'signOff';
+  if (getFindingHistories(data).some(isAwaitingReview)) return 'review';
+  if (canClose(data)) return 'close';
+  if (audit.status === 'sent') return 'importResponse';
+  const isFlagged = findings.filter(isOpen).some(({ reviewState }) => reviewState === 'flagged');
+  return audit.status !== 'signed' && isFlagged ? 'sendFlagged' : 'sendRequest';
+}
