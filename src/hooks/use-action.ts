@@ -5,6 +5,7 @@ import { classifyWriteError } from '../services/files/free-space';
 import { PinRequiredError } from '../services/pin/pin-guard';
 import type { ServiceContext } from '../services/service-context';
 import { useDialogs, type MessageRequest } from '../ui/use-dialogs';
+import { useRevokeStalePinScopes } from './use-pin-expiry';
 import { usePinPrompt } from './use-pin-prompt';
 import { useServiceContext } from './use-service-context';
 
@@ -36,6 +37,7 @@ async function describeError(
 export function useAction(): Action {
   const context = useServiceContext();
   const requestPin = usePinPrompt();
+  const revokeStalePinScopes = useRevokeStalePinScopes();
   const { showMessage } = useDialogs();
   const [isPending, setIsPending] = useState(false);
   // State updates are asynchronous, so only a ref stops a second tap in the same frame.
@@ -48,7 +50,9 @@ export function useAction(): Action {
           await operation(context);
           return true;
         } catch (error) {
-          if (error instanceof PinRequiredError) return (await requestPin(error)) && runWithPin();
+          if (error instanceof PinRequiredError) {
+            return (await requestPin(error)) && runWithPin().finally(revokeStalePinScopes);
+          }
           if (error instanceof CancelledError) return false;
           context.platform.haptics.playError();
           void showMessage(await describeError(context, error, failureTitle));
@@ -64,7 +68,7 @@ export function useAction(): Action {
       setIsPending(false);
       return isSuccess;
     },
-    [context, requestPin, showMessage],
+    [context, requestPin, revokeStalePinScopes, showMessage],
   );
 
   return { runAction, isPending };

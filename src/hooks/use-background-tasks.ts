@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { cleanUpFiles } from '../services/files/clean-up-files';
 import { runInBackground } from '../services/run-in-background';
+import { usePinExpiry } from './use-pin-expiry';
 import { useReminders } from './use-reminders';
 import { useServiceContext } from './use-service-context';
 
@@ -9,6 +10,7 @@ import { useServiceContext } from './use-service-context';
 export function useBackgroundTasks(): void {
   const context = useServiceContext();
   useReminders();
+  usePinExpiry();
   useEffect(() => {
     void runInBackground('cleanUpFiles', () => cleanUpFiles(context));
   }, [context]);

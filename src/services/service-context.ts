@@ -4,6 +4,7 @@ import type { ChangeContext } from '../domain/audit-data';
 import { toLocalDate, type CalendarDate } from '../domain/calendar-date';
 import type { Platform } from '../platform/platform';
 import { openStorage, type Storage } from '../storage/storage';
+import { trackSystemUi, type SystemUiState } from './pin/track-system-ui';
 
 /** The dependencies and the in-memory state of one launch. Every service takes it first. */
 export interface ServiceContext {
@@ -13,16 +14,22 @@ export interface ServiceContext {
   launchId: string;
   /** The scopes for which the PIN has been entered. See `pin/pin-guard.ts`. */
   authorizedPinScopes: Set<string>;
+  systemUi: SystemUiState;
+  /** `mutex` serializes archive jobs. `automaticFailure` is null unless the last attempt failed. */
+  backups: { mutex: Mutex; automaticFailure: 'lowStorage' | 'unexpected' | null };
   /** Image cleanup and file jobs exclude each other. See `files/run-file-job.ts`. */
   fileJobs: { activeCount: number; cleanupMutex: Mutex };
 }
 
 export async function createServiceContext(platform: Platform): Promise<ServiceContext> {
+  const systemUi = { openCount: 0 };
   return {
-    platform,
+    platform: trackSystemUi(platform, systemUi),
     storage: await openStorage(platform),
     launchId: platform.crypto.createUuid(),
     authorizedPinScopes: new Set(),
+    systemUi,
+    backups: { mutex: new Mutex(), automaticFailure: null },
     fileJobs: { activeCount: 0, cleanupMutex: new Mutex() },
   };
 }

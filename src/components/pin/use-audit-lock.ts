@@ -1,6 +1,11 @@
-// TEMPORARY: the owner replaces this file and keeps its exported API.
 import type { Audit } from '../../domain/records/audit';
+import { useAction } from '../../hooks/use-action';
+import { useSettings } from '../../hooks/use-settings';
+import { lockAudit } from '../../services/pin/lock-audit';
+import { assertAuditUnlocked } from '../../services/pin/pin-guard';
+import { removeAuditLock } from '../../services/pin/remove-audit-lock';
 import type { IconName } from '../../ui/icons';
+import { useToast } from '../../ui/toast';
 
 export interface AuditLock {
   /** "Lock with PIN" or "Remove lock", for an audit's menu. */
@@ -10,10 +15,32 @@ export interface AuditLock {
   requestUnlock: () => Promise<boolean>;
 }
 
-export function useAuditLock(_audit: Audit): AuditLock {
+export function useAuditLock(audit: Audit): AuditLock {
+  const { hasPin } = useSettings();
+  const { runAction } = useAction();
+  const { showToast } = useToast();
+
+  async function toggleLock(): Promise<void> {
+    await runAction(async (context) => {
+      if (audit.lockedByPin) {
+        await removeAuditLock(context, audit.id);
+        showToast('Lock removed', 'unlock');
+      } else {
+        await lockAudit(context, audit.id);
+        showToast('Audit locked', 'lock');
+      }
+    }, 'Could not change the lock');
+  }
+
   return {
-    menuOption: { label: 'Lock with PIN', icon: 'lock' },
-    toggleLock: async () => undefined,
-    requestUnlock: async () => true,
+    menuOption: audit.lockedByPin
+      ? { label: 'Remove lock', icon: 'unlock' }
+      : {
+          label: 'Lock with PIN',
+          icon: 'lock',
+          disabledReason: hasPin ? undefined : 'Set a PIN in Settings first',
+        },
+    toggleLock,
+    requestUnlock: () => runAction(async (context) => assertAuditUnlocked(context, audit)),
   };
 }
