@@ -1,13 +1,12 @@
-// TEMPORARY: the owner replaces this file and keeps its exported API.
-import type { PhotoContent } from '../../domain/records/photo';
+import { useCallback } from 'react';
 
-export interface PhotoViewerRequest {
-  photos: readonly PhotoContent[];
-  initialIndex: number;
-  /** Enables "Annotate" and "Remove". Receives the whole new list. */
-  onChange?: (photos: PhotoContent[]) => void;
-}
+import { useOverlay } from '../../ui/overlay';
+import { PhotoViewer, type PhotoViewerRequest } from '../photo-viewer/photo-viewer';
 
 export function usePhotoViewer(): (request: PhotoViewerRequest) => void {
-  return () => undefined;
+  const { showOverlay } = useOverlay();
+  return useCallback(
+    (request) => void showOverlay((close) => <PhotoViewer {...request} onClose={() => close()} />),
+    [showOverlay],
+  );
 }
