@@ -1,7 +1,7 @@
 import { createAuditData, updateAudit, type AuditData } from './audit-data';
 import { assertEditable, revertToDraft } from './audit-status';
 import { toTimestamp } from './calendar-date';
-import { auditInputSchema, type AuditInput } from './records/audit';
+import { auditInputSchema, type Audit, type AuditInput } from './records/audit';
 import { getNextRevision } from './revision';
 
 export function createOwnedAudit(input: AuditInput, epochMs: number): AuditData {
@@ -22,11 +22,17 @@ export function createOwnedAudit(input: AuditInput, epochMs: number): AuditData 
   });
 }
 
+export function isAuditChanged(audit: Audit, input: AuditInput): boolean {
+  return (
+    JSON.stringify(auditInputSchema.parse(input)) !== JSON.stringify(auditInputSchema.parse(audit))
+  );
+}
+
 /** Returns `data` itself, with its signature, if `input` changes nothing. */
 export function applyAuditEdit(data: AuditData, input: AuditInput, epochMs: number): AuditData {
   assertEditable(data.audit);
+  if (!isAuditChanged(data.audit, input)) return data;
   const fields = auditInputSchema.parse(input);
-  if (JSON.stringify(fields) === JSON.stringify(auditInputSchema.parse(data.audit))) return data;
   const revision = getNextRevision(data.audit.revision, epochMs);
   return revertToDraft(updateAudit(data, { ...fields, revision }));
 }

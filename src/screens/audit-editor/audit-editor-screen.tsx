@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen';
+import { QueryScreen } from '../../components/query-screen';
+import { useAuditEditorData } from '../../hooks/use-audit-editor-data';
+import type { ScreenProps } from '../../navigation/routes';
+import { AuditForm } from './audit-form';
 
-// TEMPORARY
-export function AuditEditorScreen(): ReactElement {
-  return <Screen title="AuditEditor" />;
+export function AuditEditorScreen({ route }: ScreenProps<'AuditEditor'>): ReactElement {
+  const query = useAuditEditorData(route.params.auditId, route.params.locationId);
+  return (
+    <QueryScreen query={query}>
+      {(data) => <AuditForm key={data.initialValues.id} {...data} />}
+    </QueryScreen>
+  );
 }

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen';
+import { QueryScreen } from '../../components/query-screen';
+import { useFollowUpData } from '../../hooks/use-follow-up-data';
+import type { ScreenProps } from '../../navigation/routes';
+import { RecheckList } from './recheck-list';
 
-// TEMPORARY
-export function FollowUpScreen(): ReactElement {
-  return <Screen title="FollowUp" />;
+export function FollowUpScreen({ route }: ScreenProps<'FollowUp'>): ReactElement {
+  return (
+    <QueryScreen query={useFollowUpData(route.params.previousAuditId)}>
+      {(data) => <RecheckList key={data.input.id} {...data} />}
+    </QueryScreen>
+  );
 }
