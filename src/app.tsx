@@ -42,13 +42,13 @@ function LaunchedApp({ launch }: { launch: Launch }): ReactElement {
     <QueryClientProvider client={queryClient}>
       <ServiceReactContext value={context}>
         <SettingsContext value={currentSettings}>
-          <CurrentDateProvider>
-            <ThemeProvider preference={theme}>
-              <ErrorBoundary appShell={appShell}>
+          <ThemeProvider preference={theme}>
+            <ErrorBoundary appShell={appShell}>
+              <CurrentDateProvider>
                 <AppNavigation />
-              </ErrorBoundary>
-            </ThemeProvider>
-          </CurrentDateProvider>
+              </CurrentDateProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
         </SettingsContext>
       </ServiceReactContext>
     </QueryClientProvider>

@@ -1,11 +1,81 @@
-// TEMPORARY: the owner replaces this file and keeps its exported API.
-import type { AuditDetails } from '../domain/audit-data';
-import type { HistoryEntry } from '../domain/finding-history';
+import type { ReactElement } from 'react';
 
-/** Shows the given responses and reviews with their photos, in the given order. */
-export function FindingHistoryList(_props: {
+import type { AuditDetails } from '../domain/audit-data';
+import { getReviewLabel, outcomeLabels, type HistoryEntry } from '../domain/finding-history';
+import { formatRelativeDateTime } from '../domain/format-date';
+import { getOwnedPhotos } from '../domain/owned-photos';
+import type { Review } from '../domain/records/review';
+import { joinDetails } from '../domain/text';
+import { useCurrentDate } from '../hooks/use-current-date';
+import { Group } from '../ui/group';
+import { SectionHeader } from '../ui/section-header';
+import { Text } from '../ui/text';
+import { PhotoStrip } from './photos/photo-preview';
+import { TimelineItem, type TimelineItemProps } from './timeline-item';
+
+interface FindingHistoryListProps {
   details: AuditDetails;
+  /** Oldest first. */
   entries: readonly HistoryEntry[];
-}): null {
-  return null;
+}
+
+const decisionStyles: Record<Review['decision'], Pick<TimelineItemProps, 'icon' | 'tone'>> = {
+  approved: { icon: 'circle-check', tone: 'success' },
+  flagged: { icon: 'flag', tone: 'warning' },
+  reopened: { icon: 'rotate-ccw', tone: 'neutral' },
+};
+
+function HistoryItem({
+  details,
+  entry,
+}: {
+  details: AuditDetails;
+  entry: HistoryEntry;
+}): ReactElement {
+  const currentDate = useCurrentDate();
+  const { id, note, roundNumber } = entry.kind === 'review' ? entry.review : entry.response;
+  const { authorName, timestamp, ...itemProps } =
+    entry.kind === 'review'
+      ? {
+          ...decisionStyles[entry.review.decision],
+          title: getReviewLabel(entry.review),
+          authorName: details.audit.auditorName,
+          timestamp: entry.review.reviewedAt,
+        }
+      : {
+          icon: 'reply' as const,
+          tone: 'info' as const,
+          title: `Response: ${outcomeLabels[entry.response.outcome]}`,
+          authorName: entry.response.authorName,
+          timestamp: entry.response.respondedAt,
+        };
+  const caption = joinDetails([
+    authorName,
+    formatRelativeDateTime(timestamp, currentDate),
+    roundNumber > 0 && `Round ${roundNumber}`,
+  ]);
+  return (
+    <TimelineItem {...itemProps} caption={caption}>
+      {note !== '' && <Text variant="bodySmall">{note}</Text>}
+      <PhotoStrip photos={getOwnedPhotos(details, id)} ownerName={entry.kind} />
+    </TimelineItem>
+  );
+}
+
+/** A finding's responses and reviews with their photos, the newest first. */
+export function FindingHistoryList({
+  details,
+  entries,
+}: FindingHistoryListProps): ReactElement | null {
+  if (entries.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="History" />
+      <Group>
+        {entries
+          .map((entry, index) => <HistoryItem key={index} details={details} entry={entry} />)
+          .reverse()}
+      </Group>
+    </>
+  );
 }

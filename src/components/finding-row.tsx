@@ -22,7 +22,7 @@ interface FindingRowProps extends FindingFactsProps {
   trailing?: ReactNode;
   /** When defined, the row is a checkbox. */
   isChecked?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function FindingRow(props: FindingRowProps): ReactElement {

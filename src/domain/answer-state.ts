@@ -17,6 +17,12 @@ export function isCurrentAnswer(response: FindingResponse, history: FindingHisto
   return response.answeredReviewId === latestReview.id;
 }
 
+/** True if the unsent answer has text that the auditee must confirm or change. */
+export function isOutdatedAnswer(history: FindingHistory): boolean {
+  const response = history.unsentResponse;
+  return response !== null && response.note !== '' && !isCurrentAnswer(response, history);
+}
+
 export function getAnswerState(history: FindingHistory): AnswerState {
   const { finding, sentResponses, unsentResponse } = history;
   if (!isOpen(finding)) return 'notRequired';

@@ -10,11 +10,14 @@ import type { FindingResponse, ResponseOutcome } from './records/response';
 import { getNextRevision } from './revision';
 import { sanitizeText } from './text';
 
-export interface ResponseEdit {
-  findingId: string;
+export interface AnswerValues {
   note: string;
   outcome: ResponseOutcome;
-  photos: readonly PhotoContent[];
+  photos: PhotoContent[];
+}
+
+export interface ResponseEdit extends AnswerValues {
+  findingId: string;
 }
 
 /** Writes the finding's one unsent response, as an answer to the finding as it is now. */

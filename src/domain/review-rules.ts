@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { updateAudit, type AuditData, type ChangeContext } from './audit-data';
 import { assertEditable, assertSigned } from './audit-status';
 import { toTimestamp } from './calendar-date';
@@ -6,8 +8,9 @@ import { getFindingHistory } from './finding-history';
 import { isActive } from './finding-state';
 import { replaceOwnedPhotos } from './owned-photos';
 import { upsertRecord } from './record-list';
-import type { PhotoContent } from './records/photo';
-import type { Review } from './records/review';
+import type { Audit } from './records/audit';
+import { photoContentSchema, type PhotoContent } from './records/photo';
+import { reviewSchema, type Review } from './records/review';
 import { getNextRevision } from './revision';
 import { sanitizeText } from './text';
 
@@ -17,6 +20,23 @@ export interface ReviewInput {
   note: string;
   photos?: readonly PhotoContent[];
   isVerifiedOnSite?: boolean;
+}
+
+const noteSchema = reviewSchema.shape.note;
+
+export const reviewFormSchema = z.object({ note: noteSchema });
+
+export const verificationFormSchema = z.object({
+  note: noteSchema,
+  photos: z.array(photoContentSchema),
+});
+
+export const missingFlagNoteMessage = 'Tell the site team what still needs to be done.';
+
+/** Returns why the audit's findings cannot be reviewed, or null if they can. */
+export function getReviewBlocker(audit: Audit): string | null {
+  if (audit.status === 'closed') return 'This audit is closed. Reopen it to change a decision.';
+  return audit.auditorSignatureId === null ? 'Sign off the audit first.' : null;
 }
 
 /** Appends the review and copies its result to the finding, without changing the status. */
@@ -60,7 +80,7 @@ export function applyReview(data: AuditData, input: ReviewInput, change: ChangeC
     throw new UserFacingError('Nothing to review', 'This item was withdrawn or raised again.');
   }
   if (input.decision === 'flagged' && sanitizeText(input.note) === '') {
-    throw new UserFacingError('Add a note', 'Tell the site team what still needs to be done.');
+    throw new UserFacingError('Add a note', missingFlagNoteMessage);
   }
   return updateAudit(appendReview(data, input, change), { status: 'in_review' });
 }

@@ -25,7 +25,10 @@ function getDraftRoutes({ kind, recordId, auditId }: Draft): StackRoute[] {
     case 'verification':
       return [auditRoute, { name: 'Verification', params }];
     case 'response':
-      return [{ name: 'Response', params }];
+      return [
+        { name: 'Response', params: { auditId } },
+        { name: 'Response', params },
+      ];
   }
 }
 

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { AuditStatusChip } from '../../components/status-chip';
+import { countAnswers } from '../../domain/answer-state';
+import type { AuditDetails } from '../../domain/audit-data';
+import { formatFindingCount, joinDetails } from '../../domain/text';
+import { Card } from '../../ui/card';
+import { Chip } from '../../ui/chip';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { AuditHeading } from '../audit/audit-heading';
+import { formatAnswerProgress } from './answer-labels';
+
+export function ResponseHeader({ details }: { details: AuditDetails }): ReactElement {
+  const { audit, profile } = details;
+  const counts = countAnswers(details);
+  const progressLabel = formatAnswerProgress(counts);
+  return (
+    <>
+      <AuditHeading details={details} />
+      <Card>
+        <Row wrap>
+          <AuditStatusChip audit={audit} />
+          {audit.roundNumber > 1 && <Chip label={`Round ${audit.roundNumber}`} icon="repeat" />}
+          {audit.lockedByPin && <Chip label="Locked" icon="lock" />}
+          <Text variant="caption" color="secondary">
+            {joinDetails([`From ${audit.auditorName}`, profile.companyName])}
+          </Text>
+        </Row>
+        {audit.status === 'closed' ? (
+          <Text variant="bodySmall">The auditor closed this audit. Nothing more is needed.</Text>
+        ) : (
+          <>
+            <Text variant="label">{progressLabel}</Text>
+            {counts.requiredCount > 0 && (
+              <ProgressBar
+                label={progressLabel}
+                value={counts.answeredCount}
+                max={counts.requiredCount}
+                isSegmented
+              />
+            )}
+            {counts.notReceivedCount > 0 && (
+              <Text variant="caption" color="secondary">
+                {formatFindingCount(counts.notReceivedCount, profile)} not received yet. Ask the
+                auditor to send the audit again.
+              </Text>
+            )}
+          </>
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,189 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { DecisionBanner } from '../../components/decision-banner';
+import { FindingFacts } from '../../components/finding-facts';
+import { FindingHistoryList } from '../../components/finding-history-list';
+import { FindingPager } from '../../components/finding-pager';
+import type { AuditDetails } from '../../domain/audit-data';
+import { canClose } from '../../domain/audit-status';
+import {
+  getHistoryEntries,
+  isAwaitingReview,
+  type FindingHistory,
+} from '../../domain/finding-history';
+import { findNextFindingId } from '../../domain/finding-sequence';
+import { getSeverityLevel } from '../../domain/finding-state';
+import { maxTextLengths } from '../../domain/limits';
+import type { Draft } from '../../domain/records/draft';
+import {
+  getReviewBlocker,
+  missingFlagNoteMessage,
+  reviewFormSchema,
+} from '../../domain/review-rules';
+import { useAction } from '../../hooks/use-action';
+import { useDraftForm } from '../../hooks/use-draft-form';
+import { usePlatform } from '../../hooks/use-service-context';
+import { closeAudit } from '../../services/audits/close-audit';
+import { reviewFinding } from '../../services/reviews/review-finding';
+import { BottomBar } from '../../ui/bottom-bar';
+import type { ButtonProps } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { FormTextField } from '../../ui/form-text-field';
+import { Screen } from '../../ui/screen';
+import { HeaderButton } from '../../ui/screen-header';
+import { useToast } from '../../ui/toast';
+import { ReviewComparison } from './review-comparison';
+
+export interface ReviewPageProps {
+  details: AuditDetails;
+  /** The audit's active findings. */
+  histories: readonly FindingHistory[];
+  history: FindingHistory;
+  draft: Draft | null;
+  /** Replaces this page with a new one, also for the same finding. */
+  onShowFinding: (findingId: string) => void;
+}
+
+/** Outlasts a double tap, whose second tap would otherwise decide the next finding unseen. */
+const advanceDelayMs = 450;
+
+export function ReviewPage({
+  details,
+  histories,
+  history,
+  draft,
+  onShowFinding,
+}: ReviewPageProps): ReactElement {
+  const navigation = useNavigation();
+  const { haptics } = usePlatform();
+  const { showToast } = useToast();
+  const { runAction } = useAction();
+  const { audit, profile } = details;
+  const { finding } = history;
+  const findingName = `${profile.findingLabel} ${finding.findingNumber}`;
+  const { form, submitForm, confirmLeaving } = useDraftForm({
+    target: { kind: 'review', recordId: finding.id, auditId: audit.id },
+    schema: reviewFormSchema,
+    initialValues: { note: '' },
+    draft,
+  });
+  const [isAdvancing, setIsAdvancing] = useState(false);
+  const reviewBlocker = getReviewBlocker(audit);
+  const isBlocked = reviewBlocker !== null || isAdvancing;
+  const isDecided = finding.reviewState === 'approved' && !isAwaitingReview(history);
+  const isReadyToClose = canClose(details) && isDecided && !isAdvancing;
+  const approvedCount = histories.filter(
+    (other) => other.finding.reviewState === 'approved',
+  ).length;
+  const historyEntries = getHistoryEntries(history);
+
+  const showNextFinding = useEffectEvent(() =>
+    onShowFinding(findNextFindingId(histories, finding.id, isAwaitingReview) ?? finding.id),
+  );
+  useEffect(() => {
+    if (!isAdvancing) return;
+    const timeout = setTimeout(() => showNextFinding(), advanceDelayMs);
+    return () => clearTimeout(timeout);
+  }, [isAdvancing]);
+
+  async function saveDecision(decision: 'approved' | 'flagged'): Promise<void> {
+    const isSaved = await submitForm(async ({ note }) => {
+      if (decision === 'flagged' && note === '') {
+        form.setError('note', { message: missingFlagNoteMessage }, { shouldFocus: true });
+        return false;
+      }
+      return runAction((context) =>
+        reviewFinding(context, audit.id, { findingId: finding.id, decision, note }),
+      );
+    });
+    if (!isSaved) return;
+    haptics.playSuccess();
+    showToast(`${findingName} ${decision}`, decision === 'flagged' ? 'flag' : 'circle-check');
+    setIsAdvancing(true);
+  }
+
+  async function closeReviewedAudit(): Promise<void> {
+    if (!(await runAction((context) => closeAudit(context, audit.id)))) return;
+    haptics.playSuccess();
+    navigation.navigate('Audit', { auditId: audit.id }, { pop: true });
+  }
+
+  const closeButton = {
+    label: 'Close audit',
+    isDisabled: !canClose(details) || isAdvancing,
+    onPress: () => void closeReviewedAudit(),
+  };
+
+  function getPrimaryButton(): ButtonProps {
+    if (isReadyToClose) return { ...closeButton, icon: 'circle-check' };
+    if (history.sentResponses.length === 0 && !isDecided) {
+      const params = { auditId: audit.id, findingId: finding.id };
+      return {
+        label: 'Verify on site',
+        icon: 'shield-check',
+        isDisabled: isBlocked,
+        onPress: () => navigation.navigate('Verification', params),
+      };
+    }
+    return {
+      label: isDecided ? 'Approved' : 'Approve',
+      icon: 'check',
+      isDisabled: isBlocked || isDecided,
+      onPress: () => void saveDecision('approved'),
+    };
+  }
+
+  return (
+    <Screen
+      title="Review"
+      onBack={navigation.goBack}
+      actions={!isReadyToClose && reviewBlocker === null && <HeaderButton {...closeButton} />}
+      bottomBar={
+        <BottomBar
+          hint={reviewBlocker ?? (isReadyToClose ? 'Everything is approved.' : undefined)}
+          secondary={{
+            label: 'Flag',
+            icon: 'flag',
+            variant: 'warning',
+            isDisabled: isBlocked,
+            onPress: () => void saveDecision('flagged'),
+          }}
+          primary={getPrimaryButton()}
+        />
+      }
+    >
+      <FindingPager
+        title={`${findingName} · ${approvedCount} of ${histories.length} approved`}
+        doneCount={approvedCount}
+        totalCount={histories.length}
+        findingLabel={profile.findingLabel}
+        findingIds={histories.map((other) => other.finding.id)}
+        currentFindingId={finding.id}
+        onSelect={(findingId) =>
+          void confirmLeaving().then((canLeave) => canLeave && onShowFinding(findingId))
+        }
+      />
+      <FindingFacts finding={finding} level={getSeverityLevel(finding, details.severities)}>
+        {isAwaitingReview(history) && <Chip label="Awaiting review" icon="inbox" tone="info" />}
+        {audit.roundNumber > 1 && <Chip label={`Round ${audit.roundNumber}`} icon="repeat" />}
+      </FindingFacts>
+      <ReviewComparison details={details} history={history} />
+      <DecisionBanner history={history} />
+      {reviewBlocker === null && (
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Review note"
+          placeholder="Add a note for the site team"
+          multiline
+          editable={!isAdvancing}
+          maxLength={maxTextLengths.note}
+        />
+      )}
+      {historyEntries.length > 1 && (
+        <FindingHistoryList details={details} entries={historyEntries} />
+      )}
+    </Screen>
+  );
+}
