@@ -1,0 +1,36 @@
+/** Markup that is safe to embed. Any plain string in an `html` template is escaped. */
+export interface Html {
+  readonly markup: string;
+}
+
+type HtmlValue = Html | string | number | null | false | readonly HtmlValue[];
+
+function escapeHtml(text: string): string {
+  return text
+    .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
+    .replace(/[\0-\x08\x0E-\x1F\uFFFE\uFFFF]/g, '');
+}
+
+function toMarkup(value: HtmlValue): string {
+  if (value === null || value === false) return '';
+  if (typeof value === 'string' || typeof value === 'number') return escapeHtml(String(value));
+  return 'markup' in value ? value.markup : value.map(toMarkup).join('');
+}
+
+export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  return {
+    markup: literals.map((literal, index) => literal + toMarkup(values[index] ?? null)).join(''),
+  };
+}
+
+/** Renders user text with its line breaks, in its own writing direction. */
+export function renderText(text: string, className = ''): Html | null {
+  if (text === '') return null;
+  const lines = { markup: escapeHtml(text).replace(/[\n\v\f]/g, '<br>') };
+  return html`<div class="${className}" dir="auto">${lines}</div>`;
+}
+
+/** `base64` has no character that needs escaping. */
+export function createDataUri(mimeType: 'image/jpeg' | 'image/png', base64: string): Html {
+  return { markup: `data:${mimeType};base64,${base64}` };
+}
