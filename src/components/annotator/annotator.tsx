@@ -22,8 +22,8 @@ import { MarkupToolbar, type ToolSelection } from './markup-toolbar';
 import { useMarkupCapture } from './use-markup-capture';
 
 export interface AnnotatorHandle {
-  /** Closes the annotator, after a question if it has unsaved changes. */
-  requestClose: () => void;
+  /** Resolves with true if the annotator may close. Asks first if it has unsaved changes. */
+  confirmClose: () => Promise<boolean>;
 }
 
 interface AnnotatorProps {
@@ -49,21 +49,19 @@ export function Annotator({ ref, photo, onClose }: AnnotatorProps): ReactElement
   const markup = getCurrentMarkup(history);
   const isUnchanged = isSameMarkup(markup, photo.markup);
 
-  async function requestClose(): Promise<void> {
-    if (isPending) return;
-    const isConfirmed =
-      isUnchanged ||
-      (await confirm({
-        title: 'Discard your markup?',
-        message: 'Your changes to this photo have not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (isConfirmed) onClose();
+  async function confirmClose(): Promise<boolean> {
+    if (isPending) return false;
+    if (isUnchanged) return true;
+    return confirm({
+      title: 'Discard your markup?',
+      message: 'Your changes to this photo have not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
   }
 
-  useImperativeHandle(ref, () => ({ requestClose }));
+  useImperativeHandle(ref, () => ({ confirmClose }));
 
   function saveMarkup(): void {
     if (isUnchanged) return onClose();
@@ -81,7 +79,7 @@ export function Annotator({ ref, photo, onClose }: AnnotatorProps): ReactElement
     <>
       <PhotoScreen
         label="Annotate photo"
-        onClose={() => void requestClose()}
+        onClose={() => void confirmClose().then((isConfirmed) => isConfirmed && onClose())}
         actions={
           <>
             <IconButton

@@ -11,7 +11,7 @@ export function useAnnotator(): (photo: PhotoContent) => Promise<PhotoContent | 
     const annotatorRef = createRef<AnnotatorHandle>();
     return showOverlay<PhotoContent>(
       (close) => <Annotator ref={annotatorRef} photo={photo} onClose={close} />,
-      { onDismissRequest: () => annotatorRef.current?.requestClose() },
+      { confirmDismiss: async () => annotatorRef.current?.confirmClose() ?? true },
     );
   };
 }
