@@ -1,7 +1,7 @@
 import type { AuditData } from './audit-data';
 import { canClose } from './audit-status';
+import { getSendBlocker, isNewlySigned } from './exchange/send-availability';
 import { getFindingHistories, isAwaitingReview } from './finding-history';
-import { isOpen } from './finding-state';
 
 export type AuditStep =
   | 'addFinding'
@@ -27,7 +27,6 @@ export function getNextStep(data: AuditData): AuditStep {
   if (audit.status === 'draft') return findings.length === 0 ? 'addFinding' : 'signOff';
   if (getFindingHistories(data).some(isAwaitingReview)) return 'review';
   if (canClose(data)) return 'close';
-  if (audit.status === 'sent') return 'importResponse';
-  const isFlagged = findings.filter(isOpen).some(({ reviewState }) => reviewState === 'flagged');
-  return audit.status !== 'signed' && isFlagged ? 'sendFlagged' : 'sendRequest';
+  if (getSendBlocker(data, 'request') !== null) return 'importResponse';
+  return isNewlySigned(data) ? 'sendRequest' : 'sendFlagged';
 }

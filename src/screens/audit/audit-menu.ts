@@ -1,6 +1,8 @@
 import type { AuditDetails } from '../../domain/audit-data';
 import { getNextStep } from '../../domain/audit-next-step';
 import { canClose } from '../../domain/audit-status';
+import { getSendBlocker, isNewlySigned } from '../../domain/exchange/send-availability';
+import type { SendPurpose } from '../../domain/exchange/send-availability';
 import { isOpen } from '../../domain/finding-state';
 import { formatFindingCount } from '../../domain/text';
 import type { Option } from '../../ui/option-sheet';
@@ -22,20 +24,19 @@ export function getMenuOptions(
   const isDraft = audit.status === 'draft';
   const isClosed = audit.status === 'closed';
   const isSigned = !isDraft && !isClosed;
-  const hasOpenFinding = findings.some(isOpen);
-  const wasSent = audit.roundNumber > 0;
+  const canSend = (purpose: SendPurpose): boolean => getSendBlocker(details, purpose) === null;
   const step = getNextStep(details);
   const availableActions = [
     isDraft && actions.signOff,
-    isSigned && hasOpenFinding && step !== 'sendFlagged' && actions.sendRequest,
-    isSigned && wasSent && actions.resend,
+    canSend('request') && (isNewlySigned(details) ? actions.sendRequest : actions.sendFlagged),
+    canSend('resend') && actions.resend,
     isSigned && responses.length > 0 && actions.review,
     !isClosed &&
       step !== 'close' && { ...actions.close, disabledReason: getCloseDisabledReason(details) },
-    isClosed && wasSent && actions.sendClosure,
+    canSend('closure') && actions.sendClosure,
     isClosed && actions.reopen,
     isSigned && actions.addWithoutPhoto,
-    !isClosed && hasOpenFinding && actions.changeDueDates,
+    !isClosed && findings.some(isOpen) && actions.changeDueDates,
     !isClosed && findings.length > 1 && actions.reorder,
     actions.followUp,
     actions.showHistory,
