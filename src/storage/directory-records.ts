@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { CalendarDate } from '../domain/calendar-date';
+import { clearDraftReferences } from '../domain/draft-references';
 import { idSchema } from '../domain/records/fields';
 import { splitSearchTerms } from '../domain/text';
 import type { Database } from '../platform/database';
@@ -8,6 +9,7 @@ import { selectRecords } from './row-codec';
 import { selectOne, type Page } from './sql';
 import type { Storage } from './storage';
 import type { RecordByTable } from './tables';
+import { runWriteTransaction, selectById } from './write-transaction';
 
 export type DirectoryTableName = 'locations' | 'contacts';
 
@@ -109,5 +111,22 @@ export function readDirectoryCounts(storage: Storage): Promise<Record<DirectoryT
       `SELECT (SELECT count(*) FROM locations) AS locations,
          (SELECT count(*) FROM contacts) AS contacts`,
     ),
+  );
+}
+
+/** Also deletes the record's own draft, and clears the other drafts' references to it. */
+export function deleteDirectoryRow(
+  storage: Storage,
+  tableName: DirectoryTableName,
+  id: string,
+): Promise<void> {
+  return runWriteTransaction(
+    storage,
+    [selectById(tableName, id), { tableName: 'drafts' }],
+    (scope) => {
+      const otherDrafts = scope.getRecords('drafts').filter(({ recordId }) => recordId !== id);
+      scope.setRecords(tableName, []);
+      scope.setRecords('drafts', clearDraftReferences(otherDrafts, id));
+    },
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen';
+import { DirectoryEditor } from '../../components/directory/directory-editor';
+import { contactKind } from '../../components/directory/directory-kinds';
+import type { ScreenProps } from '../../navigation/routes';
 
-// TEMPORARY
-export function ContactEditorScreen(): ReactElement {
-  return <Screen title="ContactEditor" />;
+export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>): ReactElement {
+  return <DirectoryEditor kind={contactKind} recordId={route.params.contactId} />;
 }

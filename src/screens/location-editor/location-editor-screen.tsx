@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../ui/screen';
+import { DirectoryEditor } from '../../components/directory/directory-editor';
+import { locationKind } from '../../components/directory/directory-kinds';
+import type { ScreenProps } from '../../navigation/routes';
 
-// TEMPORARY
-export function LocationEditorScreen(): ReactElement {
-  return <Screen title="LocationEditor" />;
+export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>): ReactElement {
+  return <DirectoryEditor kind={locationKind} recordId={route.params.locationId} />;
 }
