@@ -1,5 +1,6 @@
 import type { FindingFilter } from '../domain/finding-filter';
-import { readFindingCount, readFindingPage, type FindingListItem } from '../storage/finding-list';
+import type { FindingListItem } from '../domain/finding-list-item';
+import { readFindingCount, readFindingPage } from '../storage/finding-list';
 import { usePagedQuery, useStorageQuery } from './use-storage-query';
 import type { PagedQuery, StorageQuery } from './use-storage-query';
 

@@ -23,7 +23,7 @@ export type StackParamList = {
   FollowUp: { previousAuditId: string };
   Finding: { auditId: string; findingId: string };
   FindingEditor: { auditId: string; findingId: string; startsWithCamera?: boolean };
-  FindingList: { title: string; filter: FindingFilter };
+  FindingList: { title: string; subtitle?: string; filter: FindingFilter };
   Signature: { auditId: string };
   Response: { auditId: string; findingId?: string };
   Review: { auditId: string; findingId?: string };

@@ -1,29 +1,16 @@
 import { z } from 'zod';
 
-import type { CalendarDate } from '../domain/calendar-date';
-import type { FilePath } from '../domain/file-path';
 import type { FindingFilter } from '../domain/finding-filter';
+import type { FindingListItem } from '../domain/finding-list-item';
 import { getSeverityLevel } from '../domain/finding-state';
-import { auditSchema, type Audit } from '../domain/records/audit';
+import { auditSchema } from '../domain/records/audit';
 import { imagePathSchema } from '../domain/records/fields';
-import type { Finding } from '../domain/records/finding';
-import type { SeverityLevel } from '../domain/records/severity';
 import type { Database } from '../platform/database';
 import { createFilterSql, senderLocationNameSql } from './finding-filter-sql';
 import { decodeRow } from './row-codec';
 import { selectSeverities } from './settings-records';
 import { selectAll, selectCount, type Page } from './sql';
 import type { Storage } from './storage';
-
-/** A finding with what a list across audits shows about it. */
-export interface FindingListItem {
-  finding: Finding;
-  audit: Pick<Audit, 'id' | 'origin' | 'title'> & { auditDate: CalendarDate };
-  locationName: string;
-  level: SeverityLevel;
-  thumbnailPath: FilePath | null;
-  photoCount: number;
-}
 
 const joinedColumnsSchema = z.object({
   origin: auditSchema.shape.origin,

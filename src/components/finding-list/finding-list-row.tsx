@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import type { FindingListItem } from '../../domain/finding-list-item';
 import { joinDetails } from '../../domain/text';
 import { useOpenAudit } from '../../hooks/use-open-audit';
-import type { FindingListItem } from '../../storage/finding-list';
 import { Chip } from '../../ui/chip';
 import { FindingRow } from '../finding-row';
 
