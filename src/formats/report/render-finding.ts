@@ -21,7 +21,7 @@ const maxHeadingLength = 160;
 const maxShortTextLength = 500;
 const maxShortTextLineCount = 8;
 /** A wider photo leaves no room for text beside it. */
-const maxAspectRatioWithAside = 1.6;
+const maxAspectRatioWithAside = 1.8;
 
 function isShortText(text: string): boolean {
   return text.length <= maxShortTextLength && text.split('\n').length <= maxShortTextLineCount;

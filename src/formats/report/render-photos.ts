@@ -4,10 +4,13 @@ import { getDisplayPath } from '../../domain/owned-photos';
 import { html, type Html } from './html';
 import type { ImageUris, Report, ReportPhoto } from './report';
 
-/** The sum of the aspect ratios in a full row: two 4:3 photos. It bounds the row's height. */
-const fullRowAspectRatio = 8 / 3;
-/** Three 3:4 photos fit beside each other, and so do two 16:9 photos. */
+// A row's aspect ratio is the sum of its photos' aspect ratios.
+/** A row from this ratio up spans the page, as two 4:3 photos do. */
+const minFullRowAspectRatio = 2.5;
+/** Fits two 16:9 photos. */
 const maxRowAspectRatio = 3.6;
+/** A row that does not span the page is padded to this ratio, which bounds its height. */
+const paddedRowAspectRatio = 3;
 /** A narrower photo is padded, so that its caption fits. */
 const minAspectRatio = 0.55;
 
@@ -58,11 +61,13 @@ export function renderPhotoRows(
   aside: Html | null = null,
 ): Html[] {
   return splitIntoRows(photos).map((row) => {
-    const unusedWidth = fullRowAspectRatio - sumAspectRatios(row);
+    const rowAspectRatio = sumAspectRatios(row);
+    const unusedWidth = paddedRowAspectRatio - rowAspectRatio;
     const filler = html`<aside style="flex-grow: ${unusedWidth.toFixed(4)}">${aside}</aside>`;
     return html`<div class="unbroken">
       <div class="photo-row">
-        ${row.map((photo) => renderPhoto(photo, report, imageUris))} ${unusedWidth > 0.05 && filler}
+        ${row.map((photo) => renderPhoto(photo, report, imageUris))}
+        ${rowAspectRatio < minFullRowAspectRatio && filler}
       </div>
     </div>`;
   });

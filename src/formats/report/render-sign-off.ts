@@ -1,10 +1,10 @@
-import type { Timestamp } from '../../domain/calendar-date';
+import { getAuditTimeline } from '../../domain/audit-timeline';
 import { formatDateTime } from '../../domain/format-date';
 import type { Signature } from '../../domain/records/signature';
 import { joinDetails } from '../../domain/text';
 import { html, renderText, type Html } from './html';
 import type { ImageUris, Report } from './report';
-import { renderFacts, renderHeading, type Fact } from './report-elements';
+import { renderHeading } from './report-elements';
 
 const signaturesPerRow = 2;
 
@@ -35,24 +35,22 @@ function renderMissingSignature({ details }: Report): Html {
   </div>`;
 }
 
-function createDateFact(label: string, timestamp: Timestamp | null | undefined): Fact {
-  return { label, value: timestamp ? formatDateTime(timestamp) : '' };
+function renderTimeline({ details, createdAt }: Report): Html {
+  const events = [
+    ...getAuditTimeline(details).reverse(),
+    { title: 'Report created', detail: '', occurredAt: createdAt },
+  ];
+  const rows = events.map(({ title, detail, occurredAt }) => {
+    return html`<div class="event unbroken">
+      <div>${formatDateTime(occurredAt)}</div>
+      <b>${title}</b>
+      ${renderText(detail)}
+    </div>`;
+  });
+  return html`<div class="timeline unbroken">${rows}</div>`;
 }
 
-function renderKeyDates({ details, createdAt }: Report): Html {
-  const { audit, bundleLog } = details;
-  const requests = bundleLog.filter(({ purpose }) => purpose === 'request');
-  const responses = bundleLog.filter(({ purpose }) => ['response', 'progress'].includes(purpose));
-  const isOwned = audit.origin === 'owned';
-  return renderFacts([
-    createDateFact(isOwned ? 'First sent' : 'First received', requests[0]?.occurredAt),
-    createDateFact('Latest response', responses.at(-1)?.occurredAt),
-    createDateFact('Closed', audit.closedAt),
-    createDateFact('Report created', createdAt),
-  ]);
-}
-
-/** The signatures of every round, then the audit's key dates. */
+/** The signatures of every round, then the audit's timeline. */
 export function renderSignOff(report: Report, imageUris: ImageUris): Html {
   const blocks = report.signatures.map((signature) =>
     renderSignature(signature, report, imageUris),
@@ -62,11 +60,11 @@ export function renderSignOff(report: Report, imageUris: ImageUris): Html {
   const rowCount = Math.max(Math.ceil(blocks.length / signaturesPerRow), 1);
   const rows = Array.from({ length: rowCount }, (_, rowIndex) => {
     const start = rowIndex * signaturesPerRow;
-    // The heading and the dates share a block with a row, so that neither is alone on a page.
+    // The heading and the timeline share a block with a row, so that neither is alone on a page.
     return html`<div class="unbroken">
       ${rowIndex === 0 && renderHeading(report.details.profile.reportHeadings.signOff)}
       <div class="signature-row">${blocks.slice(start, start + signaturesPerRow)}</div>
-      ${rowIndex === rowCount - 1 && renderKeyDates(report)}
+      ${rowIndex === rowCount - 1 && renderTimeline(report)}
     </div>`;
   });
   return html`<section class="sign-off">${rows}</section>`;

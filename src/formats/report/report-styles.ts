@@ -139,5 +139,9 @@ figcaption { margin-top: 3pt; }
   color: ${colors.secondaryText}; border-bottom: 0.5pt solid ${colors.border};
 }
 .signature-image img { height: 50pt; max-width: 100%; object-fit: contain; }
-.sign-off .facts { margin-top: 16pt; padding: 8pt 10pt; border-radius: 5pt; background: ${colors.background}; }
+.timeline { margin-top: 16pt; padding: 7pt 10pt; border-radius: 5pt; background: ${colors.background}; }
+.event {
+  display: grid; grid-template-columns: 24% 28% 1fr; gap: 6pt; padding: 1.5pt 0;
+  font-size: 8pt; color: ${colors.secondaryText};
+}
 `;

@@ -1,27 +1,17 @@
-import { createAuditFileName } from '../../domain/export-file-name';
-import { joinPath, type FilePath } from '../../domain/file-path';
-import { getDisplayPath } from '../../domain/owned-photos';
-import { createDataUri, type Html } from '../../formats/report/html';
-import { renderDocument } from '../../formats/report/render-document';
-import { renderFinding } from '../../formats/report/render-finding';
-import { renderOverview } from '../../formats/report/render-overview';
-import { renderSignOff } from '../../formats/report/render-sign-off';
-import type { ImageUris, Report } from '../../formats/report/report';
-import { pageMarginPt } from '../../formats/report/report-styles';
+import { toTimestamp } from '../../domain/calendar-date';
+import type { FilePath } from '../../domain/file-path';
+import { createReport } from '../../formats/report/report';
+import { readSettings } from '../../storage/settings-records';
+import { getAuditDetails } from '../audits/change-audit';
+import { assertFreeSpace } from '../files/free-space';
 import { reportProgress, scaleProgress, type JobOptions } from '../files/job-progress';
 import { runFileJob } from '../files/run-file-job';
-import { createImageReader, type ImageReader } from '../photos/photo-reduction';
 import type { ServiceContext } from '../service-context';
-import {
-  getMissingPhotoFindingNumbers,
-  getUnreducedPaths,
-  planReport,
-  type ReportEstimate,
-} from './plan-report';
-import { printPdf } from './print-pdf';
+import { planReport, type ReportEstimate, type ReportPlan } from './plan-report';
+import { printReport } from './print-report';
 
-/** A phone's web view can run out of memory on a larger document. */
-export const maxHtmlBytes = 20_000_000;
+/** The print engine writes temporary files besides the PDF. */
+const freeSpaceMarginBytes = 5_000_000;
 
 export interface ExportedReport extends ReportEstimate {
   /** One PDF, or the numbered parts in order. */
@@ -29,86 +19,32 @@ export interface ExportedReport extends ReportEstimate {
   subject: string;
 }
 
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
-
-async function readUnreducedImages(context: ServiceContext, report: Report): Promise<ImageUris> {
-  const { fileSystem } = context.platform;
-  const imageUris = new Map<FilePath, Html>();
-  for (const path of getUnreducedPaths(report)) {
-    if (!(await fileSystem.getFileSize(path))) continue;
-    const mimeType = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
-    imageUris.set(path, createDataUri(mimeType, await fileSystem.readBase64(path)));
-  }
-  return imageUris;
-}
-
-/** Returns one function for each block of the report, which reads its photos only when called. */
-function createBlockRenderers(
-  report: Report,
-  readImage: ImageReader,
-  unreducedUris: ImageUris,
-): (() => Promise<Html>)[] {
-  async function readPhotoUri(path: FilePath): Promise<Html | null> {
-    const image = await readImage(path);
-    return image && createDataUri('image/jpeg', image.base64);
-  }
-
-  const { coverPhoto } = report;
-  return [
-    async () => renderOverview(report, coverPhoto && (await readPhotoUri(coverPhoto.filePath))),
-    ...report.findings.map((reportFinding) => async () => {
-      const imageUris = new Map<FilePath, Html>();
-      for (const path of reportFinding.photos.map(getDisplayPath)) {
-        const uri = await readPhotoUri(path);
-        if (uri) imageUris.set(path, uri);
-      }
-      return renderFinding(reportFinding, report, imageUris);
-    }),
-    async () => renderSignOff(report, unreducedUris),
-  ];
-}
-
-/** Prints each part as soon as it is full, so that memory holds only one. */
-async function printParts(
+async function prepareReport(
   context: ServiceContext,
-  report: Report,
-  readImage: ImageReader,
+  auditId: string,
   workDirectoryPath: FilePath,
   options: JobOptions,
-): Promise<FilePath[]> {
-  const unreducedUris = await readUnreducedImages(context, report);
-  const emptyPart = { partNumber: report.findings.length + 2, isLastPart: false, blocks: [] };
-  const maxBlockBytes = maxHtmlBytes - countBytes(renderDocument(report, emptyPart, unreducedUris));
-  const paths: FilePath[] = [];
-  let blocks: Html[] = [];
-  let blockBytes = 0;
+): Promise<ReportPlan> {
+  const report = createReport(
+    await getAuditDetails(context, auditId),
+    await readSettings(context.storage),
+    toTimestamp(context.platform.clock.getEpochMs()),
+  );
+  const plan = await planReport(context.platform, report, workDirectoryPath, options);
+  await assertFreeSpace(context, plan.estimate.sizeBytes + freeSpaceMarginBytes);
+  return plan;
+}
 
-  async function printBlocks(isLastPart: boolean): Promise<void> {
-    const partNumber = paths.length + 1;
-    const html = renderDocument(report, { partNumber, isLastPart, blocks }, unreducedUris);
-    blocks = [];
-    blockBytes = 0;
-    const suffix = partNumber === 1 && isLastPart ? '' : `Part ${partNumber}`;
-    const fileName = createAuditFileName(report.details, 'pdf', suffix);
-    const targetPath = joinPath(workDirectoryPath, fileName);
-    const printOptions = { html, paperSize: report.paperSize, marginPt: pageMarginPt, targetPath };
-    await printPdf(context.platform.printer, printOptions, options);
-    paths.push(targetPath);
-  }
-
-  const renderers = createBlockRenderers(report, readImage, unreducedUris);
-  for (const [index, renderBlock] of renderers.entries()) {
-    const block = await renderBlock();
-    const byteCount = countBytes(block.markup);
-    if (blocks.length > 0 && blockBytes + byteCount > maxBlockBytes) await printBlocks(false);
-    blocks.push(block);
-    blockBytes += byteCount;
-    await reportProgress(options, (index + 1) / renderers.length);
-  }
-  await printBlocks(true);
-  return paths;
+/** Rejects with a LowStorageError if the PDF would not fit. */
+export function estimateReport(
+  context: ServiceContext,
+  auditId: string,
+  options: JobOptions = {},
+): Promise<ReportEstimate> {
+  return runFileJob(context, async (workDirectoryPath) => {
+    const { estimate } = await prepareReport(context, auditId, workDirectoryPath, options);
+    return estimate;
+  });
 }
 
 /** Writes the audit's PDF report. The files stay until the next launch. */
@@ -117,25 +53,19 @@ export function exportReport(
   auditId: string,
   options: JobOptions = {},
 ): Promise<ExportedReport> {
+  const { platform } = context;
+  const planOptions = scaleProgress(options, 0, 0.1);
+  const printOptions = scaleProgress(options, 0.1, 0.9);
   return runFileJob(context, async (workDirectoryPath) => {
-    const planOptions = scaleProgress(options, 0, 0.1);
-    const plan = await planReport(context, auditId, workDirectoryPath, planOptions);
-    const readImage = createImageReader(context, plan.reduction, workDirectoryPath);
-    const printOptions = scaleProgress(options, 0.1, 0.9);
-    const paths = await printParts(
-      context,
-      plan.report,
-      readImage,
-      workDirectoryPath,
-      printOptions,
-    );
+    const plan = await prepareReport(context, auditId, workDirectoryPath, planOptions);
+    const paths = await printReport(platform, plan, workDirectoryPath, printOptions);
     await reportProgress(options, 1);
     const { audit, profile } = plan.report.details;
     return {
       paths,
       subject: `${profile.reportHeadings.title}: ${audit.title}`,
-      sizeBytes: await context.platform.fileSystem.getDirectorySize(workDirectoryPath),
-      missingPhotoFindingNumbers: getMissingPhotoFindingNumbers(plan),
+      sizeBytes: await platform.fileSystem.getDirectorySize(workDirectoryPath),
+      missingPhotoFindingNumbers: plan.estimate.missingPhotoFindingNumbers,
     };
   });
 }

@@ -14,6 +14,8 @@ const sampleCount = 4;
 /** The part of the budget that an estimate may use. The rest absorbs sampling error. */
 const usableBudgetFraction = 0.94;
 
+type PlatformContext = Pick<ServiceContext, 'platform'>;
+
 export interface SourceImage extends ImageSize {
   path: FilePath;
 }
@@ -85,14 +87,14 @@ function selectSamples(images: readonly MeasuredImage[]): MeasuredImage[] {
   return sortedImages.filter((_, index) => sampleIndexes.includes(index));
 }
 
-async function readImage(context: ServiceContext, image: SourceImage): Promise<EmbeddedImage> {
+async function readImage(context: PlatformContext, image: SourceImage): Promise<EmbeddedImage> {
   const base64 = await context.platform.fileSystem.readBase64(image.path);
   const sizeBytes = Math.floor(base64.length * 0.75);
   return { base64, sizeBytes, width: image.width, height: image.height };
 }
 
 async function encodeImage(
-  context: ServiceContext,
+  context: PlatformContext,
   image: MeasuredImage,
   edgePx: number,
   workDirectoryPath: FilePath,
@@ -113,7 +115,7 @@ async function encodeImage(
 }
 
 async function measureImages(
-  context: ServiceContext,
+  context: PlatformContext,
   sources: readonly SourceImage[],
   options: JobOptions,
 ): Promise<Pick<ReductionPlan, 'images' | 'missingPaths'>> {
@@ -130,7 +132,7 @@ async function measureImages(
 
 /** Chooses the largest size at which `request.images` fit the budget. Encodes only samples. */
 export async function planPhotoReduction(
-  context: ServiceContext,
+  context: PlatformContext,
   request: ReductionRequest,
   options: JobOptions = {},
 ): Promise<ReductionPlan> {
@@ -176,7 +178,7 @@ export async function planPhotoReduction(
  * come out larger than estimated, the reader lowers the size of the remaining ones.
  */
 export function createImageReader(
-  context: ServiceContext,
+  context: PlatformContext,
   plan: ReductionPlan,
   workDirectoryPath: FilePath,
 ): ImageReader {
