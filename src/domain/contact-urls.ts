@@ -1,15 +1,15 @@
+// A slash before a space separates two numbers. Any other slash is part of one.
+const phonePattern = /([+(\s]*\d(?:[\d ().-]|\/(?! ))*)(?:,? *(?:ext\.?|x|#|,) *(\d+))?/i;
+
 /**
  * Returns the `tel:` URL of the first number in `phone`, or null if it has none. An extension
- * follows a comma, which both dialers treat as a pause.
+ * follows a comma, which a dialer treats as a pause.
  */
 export function createPhoneUrl(phone: string): string | null {
-  const match = /(\+?[\s(]*\d[\d\s()./-]*)(?:,?\s*(?:ext\.?|extension|x|#|,)\s*(\d+))?/i.exec(
-    phone,
-  );
-  const [, formattedNumber, extension] = match ?? [];
+  const [, formattedNumber, extension] = phonePattern.exec(phone) ?? [];
   if (!formattedNumber) return null;
   // In an international number, "(0)" is a trunk prefix that must not be dialed.
-  const number = formattedNumber.replace(/^(\+.*)\(0\)/, '$1').replace(/[^+\d]/g, '');
+  const number = formattedNumber.replace(/(\+.*)\(0\)/, '$1').replace(/[^+\d]/g, '');
   return extension ? `tel:${number},${extension}` : `tel:${number}`;
 }
 
