@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { addDays, type CalendarDate } from '../domain/calendar-date';
 import { formatShortDate } from '../domain/format-date';
@@ -33,6 +33,10 @@ const presetsByPurpose = {
   ],
 };
 
+/** At fontScale 1. The width scales with the text, so that large text gives fewer columns. */
+const presetWidth = 90;
+const presetHeight = 72;
+
 interface DateSheetProps extends DatePickerRequest {
   onClose: (date?: CalendarDate | null) => void;
 }
@@ -41,6 +45,7 @@ function DateSheet({ title, value, purpose, onClose }: DateSheetProps): ReactEle
   const { DatePicker } = usePlatform();
   const { scheme, colors } = useTheme();
   const currentDate = useCurrentDate();
+  const { fontScale } = useWindowDimensions();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   return (
     <Sheet title={title} onClose={() => onClose()}>
@@ -54,7 +59,7 @@ function DateSheet({ title, value, purpose, onClose }: DateSheetProps): ReactEle
               description={formatShortDate(date, currentDate)}
               isSelected={date === value}
               onPress={() => onClose(date)}
-              style={styles.preset}
+              style={{ flexBasis: presetWidth * fontScale, minHeight: presetHeight }}
             />
           );
         })}
@@ -93,5 +98,3 @@ export function useDatePicker(): (
     [showOverlay],
   );
 }
-
-const styles = StyleSheet.create({ preset: { minHeight: 72 } });

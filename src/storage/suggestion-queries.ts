@@ -6,7 +6,7 @@ import { selectAll } from './sql';
 import type { Storage } from './storage';
 
 // These bounds keep the cost of a keystroke independent of the size of the database.
-const maxSearchedFindingCount = 20_000;
+const maxSearchedFindingCount = 10_000;
 const maxMatchCount = 300;
 const maxTermCount = 8;
 const maxSearchedAuditCount = 10;

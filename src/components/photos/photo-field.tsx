@@ -22,6 +22,7 @@ export interface PhotoFieldProps extends PhotoPickingOptions {
 
 const minTileSize = 64;
 const maxTileSize = 96;
+const sourceTileWidth = 64;
 
 /** Returns the largest size up to `maxTileSize` at which whole tiles fill `rowWidth`. */
 function getTileSize(rowWidth: number): number {
@@ -126,8 +127,15 @@ interface SourceTileProps {
 
 function SourceTile({ icon, label, isDisabled, onPress }: SourceTileProps): ReactElement {
   const styles = useStyles();
+  // A common starting width keeps both tiles equal, whatever their labels.
+  const width = sourceTileWidth * useWindowDimensions().fontScale;
   return (
-    <Touchable label={label} isDisabled={isDisabled} onPress={onPress} style={styles.sourceTile}>
+    <Touchable
+      label={label}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.sourceTile, { width }]}
+    >
       <Icon name={icon} size={24} color="info" />
       <Text variant="captionStrong" color="info">
         {label}
@@ -150,7 +158,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
     borderRadius: radii.photo,
     backgroundColor: tones.info.fill,
   },

@@ -51,6 +51,14 @@ export function AssignmentFields(props: AssignmentFieldsProps): ReactElement {
   );
 }
 
+const maxActionPreviewLength = 60;
+
+function truncateAction(requiredAction: string): string {
+  const characters = [...requiredAction];
+  if (characters.length <= maxActionPreviewLength) return requiredAction;
+  return `${characters.slice(0, maxActionPreviewLength).join('')}…`;
+}
+
 interface ToggleRowProps extends FindingFieldProps {
   isExpanded: boolean;
   onToggle: () => void;
@@ -62,7 +70,7 @@ function ToggleRow({ form, isExpanded, onToggle }: ToggleRowProps): ReactElement
     control: form.control,
     name: ['siteArea', 'assigneeName', 'requiredAction'],
   });
-  const summary = joinDetails([siteArea, assigneeName, requiredAction]);
+  const summary = joinDetails([siteArea, assigneeName, truncateAction(requiredAction)]);
   return (
     <ListRow
       title="Area, required action, assignee"

@@ -43,7 +43,8 @@ export function DescriptionField({ form, onSelectSeverity }: DescriptionFieldPro
         style={styles.input}
       />
       {suggestions.length > 0 && (
-        <ChipRow>
+        // The key scrolls the row back to the best match after each keystroke.
+        <ChipRow key={typedText}>
           {suggestions.map((suggestion) => (
             <FilterChip
               key={suggestion.description}
