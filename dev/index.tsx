@@ -6,10 +6,12 @@ import { createBrowserPlatform } from './browser-platform';
 import { runScenario } from './scenario-runner/run-scenario';
 import { openPersistentEntryStore } from './stand-ins/entry-store';
 import { simulateFontScale } from './stand-ins/font-scale';
+import { suppressClicksAfterGestures } from './stand-ins/gesture-clicks';
 
 async function startPreview(render: (element: ReactElement) => void): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   simulateFontScale(Number(parameters.get('fontScale') ?? 1));
+  suppressClicksAfterGestures();
   const scenarioName = parameters.get('scenario');
   if (scenarioName !== null) return runScenario(scenarioName, render);
 

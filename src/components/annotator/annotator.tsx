@@ -35,9 +35,9 @@ interface AnnotatorProps {
 
 const toolHints: Record<MarkupTool, string> = {
   pen: 'Draw on the photo',
-  arrow: 'Drag towards what you want to point at',
-  rectangle: 'Drag from one corner to the other',
-  text: 'Tap where the text should go',
+  arrow: 'Drag towards the problem',
+  rectangle: 'Drag across the area',
+  text: 'Tap to place the text',
 };
 
 export function Annotator({ ref, photo, onClose }: AnnotatorProps): ReactElement {

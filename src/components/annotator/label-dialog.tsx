@@ -4,6 +4,7 @@ import { maxTextLengths } from '../../domain/limits';
 import { sanitizeText } from '../../domain/text';
 import { ButtonRow } from '../../ui/button-row';
 import { Dialog } from '../../ui/dialog';
+import { Stack } from '../../ui/stack';
 import { TextField } from '../../ui/text-field';
 
 interface LabelDialogProps {
@@ -22,29 +23,32 @@ export function LabelDialog({ onClose }: LabelDialogProps): ReactElement {
   }
 
   return (
-    <Dialog
-      title="Add text"
-      actions={
-        <ButtonRow
-          secondary={{ label: 'Cancel', onPress: () => onClose() }}
-          primary={{ label: 'Add', onPress: submitText }}
+    // Covers the scrim, so that a stray tap does not discard the typed text.
+    <Stack flex={1} collapsable={false}>
+      <Dialog
+        title="Add text"
+        actions={
+          <ButtonRow
+            secondary={{ label: 'Cancel', onPress: () => onClose() }}
+            primary={{ label: 'Add', onPress: submitText }}
+          />
+        }
+      >
+        <TextField
+          label="Text on the photo"
+          placeholder="For example, No barrier"
+          value={inputText}
+          error={error}
+          onChangeText={(text) => {
+            setInputText(text);
+            setError(undefined);
+          }}
+          maxLength={maxTextLengths.name}
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={submitText}
         />
-      }
-    >
-      <TextField
-        label="Text on the photo"
-        placeholder="For example, No barrier"
-        value={inputText}
-        error={error}
-        onChangeText={(text) => {
-          setInputText(text);
-          setError(undefined);
-        }}
-        maxLength={maxTextLengths.name}
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={submitText}
-      />
-    </Dialog>
+      </Dialog>
+    </Stack>
   );
 }

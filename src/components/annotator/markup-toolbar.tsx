@@ -66,7 +66,7 @@ export function MarkupToolbar({ selection, onChange }: MarkupToolbarProps): Reac
               style={[styles.tool, isSelected && styles.selectedTool]}
             >
               <Icon name={icon} size={24} color={contentColor} />
-              <Text variant="captionStrong" color={contentColor}>
+              <Text variant="captionStrong" color={contentColor} maxFontSizeMultiplier={1.6}>
                 {label}
               </Text>
             </Touchable>
@@ -89,8 +89,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   selectedRing: { borderColor: colors.text },
   swatch: { flex: 1, borderRadius: radii.pill },
   tool: {
-    flexGrow: 1,
-    minWidth: sizes.primaryTouchTarget,
+    flex: 1,
     minHeight: sizes.primaryTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',

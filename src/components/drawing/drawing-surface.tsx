@@ -40,6 +40,11 @@ export function DrawingSurface({
       updateStroke([...strokeRef.current, point]);
     }
 
+    // A second finger or the system's back swipe cancels the gesture, and must leave no mark.
+    function discardCancelledStroke(_event: unknown, isCompleted: boolean): void {
+      if (!isCompleted) updateStroke([]);
+    }
+
     function finishStroke(): void {
       if (strokeRef.current.length > 0) onStrokeEnd(strokeRef.current);
       updateStroke([]);
@@ -56,6 +61,7 @@ export function DrawingSurface({
       .onBegin(appendPoint)
       .onStart(appendPoint)
       .onUpdate(appendPoint)
+      .onEnd(discardCancelledStroke)
       .onFinalize(finishStroke);
   }, [label, contentSize, isDisabled, onStrokeEnd]);
 

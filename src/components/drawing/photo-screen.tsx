@@ -24,6 +24,8 @@ export function PhotoScreen({ label, children, ...screenProps }: PhotoScreenProp
       <View role="dialog" aria-modal aria-label={label} style={styles.dialog}>
         <Screen layout="fixed" {...screenProps}>
           <View
+            role="group"
+            aria-label="Photo area"
             style={styles.viewport}
             onLayout={({ nativeEvent: { layout } }) => {
               // The keyboard can leave no room, and Android rejects a font size of 0.

@@ -93,7 +93,8 @@ export function SignatureForm({ details }: { details: AuditDetails }): ReactElem
         onClose={navigation.goBack}
         bottomBar={
           <BottomBar
-            hint={isDrawn ? undefined : 'Draw your signature to confirm'}
+            // A hint is always shown, so that the pad does not move between two strokes.
+            hint={isDrawn ? 'Confirm when you have finished' : 'Draw your signature to confirm'}
             secondary={{
               label: 'Clear',
               isDisabled: strokes.length === 0 || isPending,

@@ -1,5 +1,7 @@
 import { getAuditDetails } from '../../../src/services/audits/change-audit';
 import { drawSignature, signAndConfirm } from '../../support/drawing';
+import { answerFindings, sendRequest, startExchange } from '../../support/exchange';
+import { renderApp } from '../../support/render-app';
 import { restartServices } from '../../support/seed-records';
 import { openSignatureScreen } from '../../support/signature-screen';
 
@@ -63,4 +65,23 @@ it('leaves the audit unsigned when the signature is discarded', async () => {
   await app.press('Discard');
 
   expect(await app.findByRole('button', { name: 'Sign off' })).toBeOnTheScreen();
+});
+
+it("stores the auditee's signature under the contact's name", async () => {
+  const { auditor, auditee, auditId } = await startExchange();
+  await sendRequest(auditor, auditee, auditId);
+  await answerFindings(auditee, auditId);
+  await auditee.device.restart();
+  const app = await renderApp(auditee.device);
+  await app.press(/^Received/);
+  await app.press(/Crushing plant walkdown/);
+  await app.press('Sign');
+  await app.findByText('2 of 2 findings answered');
+
+  await signAndConfirm(app);
+
+  const { signatures } = await getAuditDetails((await restartServices(auditee)).context, auditId);
+  expect(signatures).toContainEqual(
+    expect.objectContaining({ role: 'auditee', signerName: 'Sample Foreman' }),
+  );
 });
