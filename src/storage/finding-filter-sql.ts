@@ -96,8 +96,11 @@ export function createFilterSql(filter: FindingFilter): SqlFragment {
     ...(filter.activeSinceDate ? [createActiveSinceCondition(filter.activeSinceDate)] : []),
   ];
   const conditions = [...fixedConditions, ...boundConditions.map(({ sql }) => sql)];
+  // Open findings have their own indexes. Otherwise CROSS JOIN makes audits the outer loop, which
+  // reads each audit once instead of once for each finding.
+  const join = filter.state === 'open' ? 'JOIN' : 'CROSS JOIN';
   return {
-    sql: `FROM findings JOIN audits ON audits.id = findings.auditId
+    sql: `FROM audits ${join} findings ON findings.auditId = audits.id
       WHERE ${conditions.join(' AND ')}`,
     parameters: boundConditions.flatMap(({ parameters }) => parameters),
   };
