@@ -17,6 +17,8 @@ import { List } from '../../ui/list';
 import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
 
+const origins: readonly AuditOrigin[] = ['owned', 'received'];
+
 const statusesByOrigin: Record<AuditOrigin, readonly AuditStatus[]> = {
   owned: auditStatuses,
   received: ['sent', 'in_review', 'responded', 'closed'],
@@ -32,6 +34,7 @@ export function SegmentedAuditList({ counts, onImport }: SegmentedAuditListProps
   const [origin, setOrigin] = useState<AuditOrigin>(counts.owned > 0 ? 'owned' : 'received');
   const [status, setStatus] = useState<AuditStatus>();
   const [searchText, setSearchText] = useState('');
+  const [previousCounts, setPreviousCounts] = useState(counts);
   const query = useAuditList({ origin, status, searchText });
   const isSegmentEmpty = counts[origin] === 0;
   const audits = isSegmentEmpty ? [] : (query.data ?? []);
@@ -44,6 +47,16 @@ export function SegmentedAuditList({ counts, onImport }: SegmentedAuditListProps
   function clearFilters(): void {
     setStatus(undefined);
     setSearchText('');
+  }
+
+  // Shows an audit that was just created or imported, which the segment or a filter could hide.
+  if (counts !== previousCounts) {
+    setPreviousCounts(counts);
+    const grownOrigin = origins.find((name) => counts[name] > previousCounts[name]);
+    if (grownOrigin) {
+      setOrigin(grownOrigin);
+      clearFilters();
+    }
   }
 
   function renderEmptyState(): ReactElement {
@@ -124,7 +137,7 @@ function EmptySegment(props: { origin: AuditOrigin; onImport: () => void }): Rea
     <EmptyState
       illustration="inbox"
       title="No received audits"
-      text="When an auditor sends you a bundle, tap the file in your mail or chat, or choose it here."
+      text="Tap the file that an auditor sent you by mail or chat, or choose it here."
       actions={
         <Button label="Choose a file" icon="download" variant="tonal" onPress={props.onImport} />
       }

@@ -14,8 +14,9 @@ function StoredAudit({ auditId }: { auditId: string }): ReactElement {
   const query = useAuditDetails(auditId);
   // Stays on screen during the transition that follows the deletion.
   const [deletedDetails, setDeletedDetails] = useState<AuditDetails>();
+  const isDeleted = query.data === null && deletedDetails !== undefined;
   return (
-    <QueryScreen query={{ ...query, data: query.data ?? deletedDetails ?? query.data }}>
+    <QueryScreen query={isDeleted ? { ...query, data: deletedDetails } : query}>
       {(details) => (
         <AuditOverview details={details} onDeleting={() => setDeletedDetails(details)} />
       )}
