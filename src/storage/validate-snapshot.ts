@@ -18,7 +18,7 @@ function selectForeignOwner(tableName: TableName, column: string, ownerTable: Ta
 
 /** Each query returns a row if the snapshot violates an assumption that the screens make. */
 const violationQueries: Record<string, string> = {
-  foreignKeys: 'PRAGMA foreign_key_check',
+  foreignKeys: 'SELECT 1 FROM pragma_foreign_key_check LIMIT 1',
   settingsRow: 'SELECT count(*) FROM settings HAVING count(*) != 1',
   severityRanks: `SELECT count(*) FROM severities
     HAVING count(*) NOT BETWEEN ${minSeverityCount} AND ${maxSeverityCount}
@@ -26,10 +26,9 @@ const violationQueries: Record<string, string> = {
   auditProfile: `SELECT 1 FROM audits WHERE CASE origin
     WHEN 'owned' THEN locationId IS NULL OR contactId IS NULL
     ELSE json_type(senderProfile) IS NOT 'object' END LIMIT 1`,
-  // A received finding with revision 0 has no content yet.
   findingSeverity: `SELECT 1 FROM findings JOIN audits ON audits.id = findings.auditId
     WHERE CASE origin WHEN 'owned' THEN severityId IS NULL
-    ELSE findings.revision > 0 AND json_type(senderSeverity) IS NOT 'object' END LIMIT 1`,
+    ELSE json_type(senderSeverity) IS NOT 'object' END LIMIT 1`,
   sameAuditReferences: `${[
     selectForeignOwner('responses', 'findingId', 'findings'),
     selectForeignOwner('responses', 'signatureId', 'signatures'),

@@ -15,8 +15,8 @@ import { Icon } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { SectionHeader } from '../../ui/section-header';
 import { Stat, StatRow } from '../../ui/stat';
+import { Text } from '../../ui/text';
 import { BackupScheduleCard } from './backup-schedule-card';
 import { BackupStatusBanner } from './backup-status-banner';
 import { useBackupActions } from './use-backup-actions';
@@ -94,8 +94,10 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>): ReactElem
             )}
           </Group>
           <BackupScheduleCard />
-          <SectionHeader title="Storage" />
           <Card>
+            <Text variant="heading" isHeading>
+              Storage
+            </Text>
             <StatRow>
               <Stat value={formatByteSize(overview.dataBytes)} label="Audits, photos" />
               <Stat value={formatByteSize(overview.backupBytes)} label="Backups" />

@@ -25,6 +25,7 @@ import {
   seedAuditWithImages,
 } from '../../support/backup-actions';
 import { buildFinding, buildPhoto } from '../../support/builders';
+import { startAnsweredExchange } from '../../support/exchange';
 import { correctPin, seedLockedAudit } from '../../support/pin-actions';
 import {
   seedAudit,
@@ -86,6 +87,14 @@ it("replaces every row and image with those of another phone's backup", async ()
   await restoreFile(phone, await createBackupBytes(otherPhone));
 
   expect(await readAllData(phone)).toEqual(await readAllData(otherPhone));
+});
+
+it.each(['auditor', 'auditee'] as const)("restores the %s's side of an exchange", async (role) => {
+  const source = (await startAnsweredExchange({ photoCount: 1 }))[role];
+
+  await restoreFile(phone, await createBackupBytes(source));
+
+  expect(await readAllData(phone)).toEqual(await readAllData(source));
 });
 
 it('keeps the images that the backup and the current data share', async () => {

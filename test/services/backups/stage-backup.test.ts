@@ -5,6 +5,7 @@ import { zipSync } from 'fflate';
 
 import { UserFacingError } from '../../../src/domain/errors';
 import {
+  BundleAsBackupError,
   DamagedBackupError,
   NewerBackupError,
   NotABackupError,
@@ -24,6 +25,7 @@ import {
   seedAuditWithImages,
   type ArchiveFiles,
 } from '../../support/backup-actions';
+import { exportBundleBytes } from '../../support/exchange';
 import { startServices, type ServiceDevice } from '../../support/seed-records';
 
 const propertyOptions = { seed: 20270110, numRuns: 40 };
@@ -69,6 +71,13 @@ describe('a file that is not a backup', () => {
     ],
   ])('is refused: %s', async (_name, bytes) => {
     expect(await tryRestore(bytes)).toBeInstanceOf(NotABackupError);
+  });
+
+  it('is recognized if it is a bundle', async () => {
+    const auditor = await startServices();
+    const bundleBytes = await exportBundleBytes(auditor, await seedAuditWithImages(auditor));
+
+    expect(await tryRestore(bundleBytes)).toBeInstanceOf(BundleAsBackupError);
   });
 });
 
