@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { toInlineLabel, type FindingLabels } from '../domain/text';
+import { Banner } from '../ui/banner';
+
+interface MissingPhotosBannerProps {
+  findingNumbers: readonly number[];
+  labels: FindingLabels;
+}
+
+/** Names the findings whose photo files an export could not read. */
+export function MissingPhotosBanner({
+  findingNumbers,
+  labels,
+}: MissingPhotosBannerProps): ReactElement | null {
+  if (findingNumbers.length === 0) return null;
+  const label = findingNumbers.length === 1 ? labels.findingLabel : labels.findingLabelPlural;
+  const findings = `${toInlineLabel(label)} ${findingNumbers.join(', ')}`;
+  return (
+    <Banner
+      tone="warning"
+      text={`Photos are missing from ${findings}. Everything else is included.`}
+    />
+  );
+}
