@@ -16,6 +16,7 @@ const ESM_PACKAGE_PREFIXES = [
   'react-native',
   'standard-navigation',
   'tinybase',
+  'uuid',
 ];
 
 const sharedOptions = {

@@ -11,7 +11,9 @@ const signaturesPerRow = 2;
 function renderSignature(signature: Signature, report: Report, imageUris: ImageUris): Html {
   const { role, roundNumber, signedAt } = signature;
   const uri = imageUris.get(signature.imagePath);
-  const hasSeveralRounds = report.signatures.some((other) => other.roundNumber !== roundNumber);
+  const hasSeveralRounds = report.details.signatures.some(
+    (other) => other.roundNumber !== roundNumber,
+  );
   const caption = joinDetails([
     role === 'auditor' ? 'Auditor' : 'Auditee',
     hasSeveralRounds && `Round ${roundNumber}`,
@@ -52,7 +54,7 @@ function renderTimeline({ details, createdAt }: Report): Html {
 
 /** The signatures of every round, then the audit's timeline. */
 export function renderSignOff(report: Report, imageUris: ImageUris): Html {
-  const blocks = report.signatures.map((signature) =>
+  const blocks = report.details.signatures.map((signature) =>
     renderSignature(signature, report, imageUris),
   );
   if (report.isDraft) blocks.push(renderMissingSignature(report));

@@ -12,7 +12,6 @@ import { groupPhotosByOwnerId } from '../../domain/owned-photos';
 import type { Finding } from '../../domain/records/finding';
 import type { Photo } from '../../domain/records/photo';
 import type { Settings } from '../../domain/records/settings';
-import type { Signature } from '../../domain/records/signature';
 import type { Html } from './html';
 
 export interface ReportPhoto extends Photo {
@@ -31,7 +30,6 @@ export interface ReportFinding {
 export interface Report {
   details: AuditDetails;
   findings: ReportFinding[];
-  signatures: Signature[];
   coverPhoto: Photo | null;
   logoPath: FilePath | null;
   paperSize: Settings['paperSize'];
@@ -76,10 +74,10 @@ export function createReport(
   const isOwned = details.audit.origin === 'owned';
   const findings = createReportFindings(details);
   const unsentSignature = isOwned ? null : getUnusedAuditeeSignature(details);
+  const signatures = details.signatures.filter((signature) => signature !== unsentSignature);
   return {
-    details,
+    details: { ...details, signatures },
     findings,
-    signatures: details.signatures.filter((signature) => signature !== unsentSignature),
     coverPhoto: selectCoverPhoto(findings),
     // A received audit bears the sender's company name, which this device's logo does not match.
     logoPath: isOwned ? settings.companyLogoPath : null,

@@ -28,8 +28,8 @@ export interface ReportEstimate {
 }
 
 /** Returns the logo and the signatures, which are embedded as they are stored. */
-export function getUnreducedPaths({ logoPath, signatures }: Report): FilePath[] {
-  return [...(logoPath ? [logoPath] : []), ...signatures.map(({ imagePath }) => imagePath)];
+export function getUnreducedPaths({ logoPath, details }: Report): FilePath[] {
+  return [...(logoPath ? [logoPath] : []), ...details.signatures.map(({ imagePath }) => imagePath)];
 }
 
 function getSourceImages({ coverPhoto, findings }: Report): SourceImage[] {

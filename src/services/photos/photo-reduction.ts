@@ -13,6 +13,8 @@ const edgeStepsPx = [2048, 1800, 1600, 1400, 1200, 1024, 900, 800, 720, minEdgeP
 const sampleCount = 4;
 /** The part of the budget that an estimate may use. The rest absorbs sampling error. */
 const usableBudgetFraction = 0.94;
+/** Weights recent images most, because bytes per pixel change with the scene and the size. */
+const observationDecay = 0.8;
 
 type PlatformContext = Pick<ServiceContext, 'platform'>;
 
@@ -71,10 +73,10 @@ function selectEdge(
   images: readonly MeasuredImage[],
   maxEdgePx: number,
   sizeFactor: number,
-  budgetBytes: number,
+  availableBytes: number,
 ): number {
   const fitsBudget = (edgePx: number): boolean =>
-    sizeFactor * sumScaledBytes(images, edgePx) <= budgetBytes * usableBudgetFraction;
+    sizeFactor * sumScaledBytes(images, edgePx) <= availableBytes;
   return edgeStepsPx.find((edgePx) => edgePx <= maxEdgePx && fitsBudget(edgePx)) ?? minEdgePx;
 }
 
@@ -165,7 +167,7 @@ export async function planPhotoReduction(
     }
     await reportProgress(options, 1 - 0.5 ** attemptCount);
     const sizeFactor = sampleBytes / sumScaledBytes(samples, edgePx);
-    const nextEdgePx = selectEdge(images, edgePx, sizeFactor, budgetBytes);
+    const nextEdgePx = selectEdge(images, edgePx, sizeFactor, budgetBytes * usableBudgetFraction);
     if (nextEdgePx >= edgePx) {
       return createPlan(edgePx, Math.ceil(sizeFactor * sumScaledBytes(images, edgePx)));
     }
@@ -184,7 +186,7 @@ export function createImageReader(
 ): ImageReader {
   const imagesByPath = new Map(plan.images.map((image) => [image.path, image]));
   const unreadImages = new Set(plan.images);
-  let remainingBudgetBytes = plan.budgetBytes;
+  let availableBytes = plan.budgetBytes * usableBudgetFraction;
   // The plan's estimate starts both totals with the weight of its samples.
   const sampleFraction = sampleCount / plan.images.length;
   let observedBytes = plan.estimatedBytes * sampleFraction;
@@ -196,12 +198,12 @@ export function createImageReader(
     if (plan.edgePx === null) return readImage(context, image);
 
     const sizeFactor = observedBytes / observedScaledBytes;
-    const edgePx = selectEdge([...unreadImages], plan.edgePx, sizeFactor, remainingBudgetBytes);
+    const edgePx = selectEdge([...unreadImages], plan.edgePx, sizeFactor, availableBytes);
     const embeddedImage = await encodeImage(context, image, edgePx, workDirectoryPath);
     unreadImages.delete(image);
-    remainingBudgetBytes -= embeddedImage.sizeBytes;
-    observedBytes += embeddedImage.sizeBytes;
-    observedScaledBytes += sumScaledBytes([image], edgePx);
+    availableBytes -= embeddedImage.sizeBytes;
+    observedBytes = observedBytes * observationDecay + embeddedImage.sizeBytes;
+    observedScaledBytes = observedScaledBytes * observationDecay + sumScaledBytes([image], edgePx);
     return embeddedImage;
   };
 }
