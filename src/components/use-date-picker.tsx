@@ -34,7 +34,7 @@ const presetsByPurpose = {
 };
 
 /** At fontScale 1. The width scales with the text, so that large text gives fewer columns. */
-const presetWidth = 90;
+const presetWidth = 104;
 const presetHeight = 72;
 
 interface DateSheetProps extends DatePickerRequest {

@@ -23,6 +23,8 @@ export interface PhotoFieldProps extends PhotoPickingOptions {
 const minTileSize = 64;
 const maxTileSize = 96;
 const sourceTileWidth = 64;
+/** `Text` grows no further than this. */
+const maxFontScale = 2;
 
 /** Returns the largest size up to `maxTileSize` at which whole tiles fill `rowWidth`. */
 function getTileSize(rowWidth: number): number {
@@ -128,7 +130,7 @@ interface SourceTileProps {
 function SourceTile({ icon, label, isDisabled, onPress }: SourceTileProps): ReactElement {
   const styles = useStyles();
   // A common starting width keeps both tiles equal, whatever their labels.
-  const width = sourceTileWidth * useWindowDimensions().fontScale;
+  const width = sourceTileWidth * Math.min(useWindowDimensions().fontScale, maxFontScale);
   return (
     <Touchable
       label={label}

@@ -14,8 +14,8 @@ interface SeverityFieldProps extends FindingFieldProps {
 
 export function SeverityField({ form, severities, onSelect }: SeverityFieldProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'severityId' });
-  // Four tiles form two rows of two, rather than three and one.
-  const tileStyle = severities.length === 4 && { minWidth: '45%' as const };
+  // More than three tiles form two even columns.
+  const tileStyle = severities.length > 3 && { minWidth: '48%' as const };
   return (
     <Field label="Severity" error={fieldState.error?.message}>
       <ChoiceGroup label="Severity">
