@@ -1,4 +1,4 @@
-import { readAuditDetails } from '../../src/storage/audit-records';
+import { getAuditDetails } from '../../src/services/audits/change-audit';
 import { seedAudit } from '../sample-data/seed-audit';
 import { createPendingPromise, type ScenarioEnvironment } from '../scenario-runner/environment';
 import type { Scenario } from '../scenario-runner/scenario';
@@ -52,7 +52,8 @@ export const scenarios: Scenario[] = [
   }),
   createScenario('export-missing-photo', {
     async prepare({ platform, context }, auditId) {
-      const photo = (await readAuditDetails(context.storage, auditId))?.photos.at(-1);
+      const { findings, photos } = await getAuditDetails(context, auditId);
+      const photo = photos.find(({ ownerId }) => ownerId === findings.at(-1)?.id);
       if (photo) await platform.fileSystem.deleteEntry(photo.filePath);
     },
     expectedText: /Photos are missing/,
