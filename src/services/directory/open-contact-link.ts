@@ -26,7 +26,7 @@ export async function openContactLink(context: ServiceContext, link: ContactLink
     throw link.channel === 'phone'
       ? new UserFacingError(
           'Could not start the call',
-          `No app on this device placed the call. Dial ${link.address} on another phone.`,
+          `If this device has no app for calls, dial ${link.address} on another phone.`,
           { cause },
         )
       : new UserFacingError(
