@@ -42,7 +42,7 @@ export function AuditRow({ audit }: { audit: AuditListRow }): ReactElement {
         <Thumbnail path={audit.thumbnailPath} size={60} emptyIcon="clipboard-check" />
         <Stack gap="none" flex={1}>
           <Row justify="space-between">
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={3}>
               {audit.title}
             </Text>
             {audit.lockedByPin && <Icon name="lock" size={17} color="secondary" />}

@@ -24,7 +24,7 @@ export function AuditHeading({ details, onEdit }: AuditHeadingProps): ReactEleme
         {audit.title}
       </Text>
       <Row style={styles.detailsLine}>
-        <Row flex={1} gap="xs">
+        <Row flex={1} gap="xs" style={styles.location}>
           <Icon name="map-pin" size={16} color="secondary" />
           <Text variant="bodySmall" color="secondary">
             {joinDetails([profile.location.name, formatDate(audit.auditDate)])}
@@ -52,6 +52,7 @@ export function AuditHeading({ details, onEdit }: AuditHeadingProps): ReactEleme
 const styles = StyleSheet.create({
   // The negative margins absorb the part of the button's touch target that has no text.
   detailsLine: { minHeight: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  location: { paddingVertical: spacing.md },
   editButton: { marginRight: -spacing.sm },
   summary: { marginTop: spacing.sm },
 });
