@@ -20,9 +20,10 @@ function withDefault<T, Default>(
   return schema.nullish().transform((value) => value ?? defaultValue);
 }
 
-/** Writes the ISO 8601 offsets `+02` and `+0200` as `+02:00`, and adds omitted seconds. */
+/** Accepts a space in place of `T`, the offsets `+02` and `+0200`, and omitted seconds. */
 function normalizeTimestamp(text: string): string {
   return text
+    .replace(' ', 'T')
     .replace(/(T[\d:.]+[+-]\d\d)(\d\d)?$/, (_match, start, minutes = '00') => `${start}:${minutes}`)
     .replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2');
 }

@@ -21,7 +21,11 @@ export interface JsonRecord {
 }
 
 export function createNotABundleError(): BundleError {
-  return new BundleError('invalid', 'Choose a file whose name ends in .auditbundle.');
+  return new BundleError(
+    'invalid',
+    'It holds something else, or has other text before the bundle. ' +
+      'Choose a file that was sent from this app: its name ends in .auditbundle.',
+  );
 }
 
 /** Splits one JSON object into records, holding no more than one record in memory. */
