@@ -53,6 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <Text
                 variant={name === selectedName ? 'captionStrong' : 'caption'}
                 color={color}
+                numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
               >
                 {name}

@@ -83,7 +83,7 @@ export function MonthChart({ months, onSelectMonth }: MonthChartProps): ReactEle
               onPress={() => onSelectMonth(month)}
               style={styles.column}
             >
-              <Row gap="none" align="flex-end" style={styles.bars}>
+              <Row align="flex-end" style={styles.barPair}>
                 <Bar count={raisedCount} height={getBarHeight(raisedCount)} color={chart.primary} />
                 <Bar
                   count={closedCount}
@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
   },
-  bars: { columnGap: 3 },
-  bar: { width: 18, borderTopLeftRadius: 5, borderTopRightRadius: 5 },
+  barPair: { gap: 2 },
+  bar: { width: 16, borderTopLeftRadius: 5, borderTopRightRadius: 5 },
 });

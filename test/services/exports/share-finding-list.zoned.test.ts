@@ -1,8 +1,7 @@
-import { Workbook } from 'exceljs';
-
 import { CancelledError } from '../../../src/domain/errors';
 import type { FindingFilter } from '../../../src/domain/finding-filter';
 import { shareFindingList } from '../../../src/services/exports/share-finding-list';
+import { readWorkbook } from '../../support/read-workbook';
 import { startServices, type ServiceDevice } from '../../support/seed-records';
 import {
   buildApproval,
@@ -19,10 +18,9 @@ beforeEach(async () => {
 /** Returns the exported cells below `header`. */
 async function exportColumn(filter: FindingFilter, header: string) {
   await shareFindingList(phone.context, { title: 'Open', filter });
-  const { bytes } = phone.device.getLastSharedFile();
-  const workbook = await new Workbook().xlsx.load(new Uint8Array(bytes).buffer);
-  const column = workbook.worksheets[0]?.columns.find(({ values }) => values?.[1] === header);
-  return column?.values?.slice(2);
+  const [sheet] = await readWorkbook(phone.device.getLastSharedFile().bytes);
+  const [headerRow = [], ...rows] = sheet?.rows ?? [];
+  return rows.map((row) => row[headerRow.indexOf(header)]);
 }
 
 it('exports the findings of the filter across audits', async () => {
