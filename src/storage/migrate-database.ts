@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { UserFacingError } from '../domain/errors';
 import type { Database } from '../platform/database';
-import { createTablesSql } from './migrations/0001-create-tables';
+import { initialSchemaSql } from './migrations/0001-initial-schema/migration';
 import { runSqlTransaction, selectOne } from './sql';
 
 /** Append only: a released migration never changes. */
-const migrations: readonly string[] = [createTablesSql];
+const migrations: readonly string[] = [initialSchemaSql];
 
 export const schemaVersion = migrations.length;
 

@@ -1,6 +1,3 @@
-import { oversightIndexes } from './oversight-indexes';
-import { captureIndexes } from './capture-indexes';
-import { listIndexes } from './list-indexes';
 // Foreign keys are deferred because the persister writes tables in no particular order.
 const deferred = 'DEFERRABLE INITIALLY DEFERRED';
 
@@ -96,7 +93,7 @@ CREATE TABLE audits (
 CREATE INDEX auditsByOrigin ON audits (origin, auditDate, createdAt);
 CREATE INDEX auditsByStatus ON audits (origin, status, auditDate, createdAt);
 CREATE INDEX auditsByLocation ON audits (locationId, auditDate, createdAt);
-CREATE INDEX auditsByContact ON audits (contactId);
+CREATE INDEX auditsByContact ON audits (contactId, auditDate, createdAt);
 CREATE INDEX auditsByAuditorSignature ON audits (auditorSignatureId);
 CREATE INDEX auditsByAuditeeSignature ON audits (auditeeSignatureId);
 
@@ -241,106 +238,4 @@ CREATE TABLE drafts (
 CREATE INDEX draftsByAudit ON drafts (auditId);
 `;
 
-// The persister upserts by id, so a reused id would otherwise take over another audit's row.
-const auditIdTriggers = [
-  'findings',
-  'responses',
-  'reviews',
-  'photos',
-  'signatures',
-  'bundleLog',
-  'statusEvents',
-].map(
-  (tableName) => `
-CREATE TRIGGER ${tableName}KeepAuditId BEFORE UPDATE OF auditId ON ${tableName}
-WHEN new.auditId != old.auditId
-BEGIN SELECT RAISE(ABORT, '${tableName}.auditId is immutable'); END;`,
-);
-
-// Only owned findings have a severityId. A received finding takes isSuperseded from its sender.
-const updateSuperseded = `
-  UPDATE findings SET isSuperseded = EXISTS (
-    SELECT 1 FROM findings AS repeats JOIN audits ON audits.id = repeats.auditId
-    WHERE repeats.previousFindingId = findings.id AND repeats.withdrawnAt IS NULL
-      AND audits.origin = 'owned' AND audits.status != 'draft'
-  ) WHERE +severityId IS NOT NULL AND id`;
-
-const supersededTriggers = `
-CREATE TRIGGER supersedeOnSignOff AFTER UPDATE OF status ON audits
-WHEN (old.status = 'draft') != (new.status = 'draft')
-BEGIN ${updateSuperseded} IN (SELECT previousFindingId FROM findings WHERE auditId = new.id); END;
-
-CREATE TRIGGER supersedeOnRepeatDeletion AFTER DELETE ON findings
-WHEN old.previousFindingId IS NOT NULL
-BEGIN ${updateSuperseded} = old.previousFindingId; END;
-`;
-
-// Lists the image files that may have no row, so that cleanup never scans the image directory.
-// launchId is set while a launch may still commit a row for the file.
-const imageCleanupTables = `
-CREATE TABLE imageCleanupQueue (path TEXT PRIMARY KEY NOT NULL, launchId TEXT) WITHOUT ROWID;
-
-CREATE VIEW draftImages AS
-  SELECT node.value AS path FROM drafts, json_tree(drafts.photos) AS node
-  WHERE node.key IN ('filePath', 'annotatedPath', 'thumbnailPath') AND node.value IS NOT NULL;
-`;
-
-const imagePathSources = {
-  photos: {
-    columns: 'filePath, annotatedPath, thumbnailPath',
-    selectPaths: `SELECT value, NULL
-      FROM json_each(json_array(old.filePath, old.annotatedPath, old.thumbnailPath))
-      WHERE value IS NOT NULL`,
-  },
-  signatures: { columns: 'imagePath', selectPaths: 'SELECT old.imagePath, NULL WHERE true' },
-  settings: {
-    columns: 'companyLogoPath',
-    selectPaths: 'SELECT old.companyLogoPath, NULL WHERE old.companyLogoPath IS NOT NULL',
-  },
-  drafts: {
-    columns: 'photos',
-    selectPaths: `SELECT value, NULL FROM json_tree(old.photos)
-      WHERE key IN ('filePath', 'annotatedPath', 'thumbnailPath') AND value IS NOT NULL`,
-  },
-};
-
-const imageCleanupTriggers = Object.entries(imagePathSources).map(
-  ([tableName, { columns, selectPaths }]) => {
-    const body = `BEGIN INSERT INTO imageCleanupQueue ${selectPaths}
-      ON CONFLICT (path) DO UPDATE SET launchId = NULL; END;`;
-    return `
-CREATE TRIGGER ${tableName}ReleaseImagesOnUpdate AFTER UPDATE OF ${columns} ON ${tableName} ${body}
-CREATE TRIGGER ${tableName}ReleaseImagesOnDelete AFTER DELETE ON ${tableName} ${body}`;
-  },
-);
-
-// Tells whether anything changed since the last backup. Every change to an audit's records also
-// updates its row in audits.
-const changeCounterTable = `
-CREATE TABLE changeCounter (changeCount INTEGER NOT NULL);
-INSERT INTO changeCounter VALUES (0);
-`;
-
-const changeCounterTriggers = ['audits', 'locations', 'contacts', 'severities', 'settings'].flatMap(
-  (tableName) =>
-    ['Insert', 'Update', 'Delete'].map(
-      (operation) => `
-CREATE TRIGGER ${tableName}Count${operation} AFTER ${operation.toUpperCase()} ON ${tableName}
-BEGIN UPDATE changeCounter SET changeCount = changeCount + 1; END;`,
-    ),
-);
-
-export const createTablesSql = [
-  directoryTables,
-  settingsTables,
-  auditTables,
-  oversightIndexes,
-  captureIndexes,
-  listIndexes,
-  ...auditIdTriggers,
-  supersededTriggers,
-  imageCleanupTables,
-  ...imageCleanupTriggers,
-  changeCounterTable,
-  ...changeCounterTriggers,
-].join('\n');
+export const tablesSql = directoryTables + settingsTables + auditTables;
