@@ -4,7 +4,7 @@ import { createFormControl, useForm, type FieldValues, type UseFormReturn } from
 import type { z } from 'zod';
 
 import { useAction } from '../hooks/use-action';
-import { discardChangesRequest } from '../hooks/use-draft-form';
+import { discardChangesRequest } from '../hooks/use-leave-guard';
 import type { ServiceContext } from '../services/service-context';
 import { ButtonRow } from '../ui/button-row';
 import { useOverlay } from '../ui/overlay';

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -13,7 +12,7 @@ import { readUnsentAnswer } from '../storage/unsent-answer';
 import { useDialogs } from '../ui/use-dialogs';
 import { useAction } from './use-action';
 import { useDebouncedWrite } from './use-debounced-write';
-import { discardChangesRequest } from './use-draft-form';
+import { discardChangesRequest, useLeaveGuard } from './use-leave-guard';
 import { useServiceContext } from './use-service-context';
 import { useSnapshotQuery, type StorageQuery } from './use-storage-query';
 
@@ -48,7 +47,6 @@ export function useAnswerForm(
   initialValues: AnswerValues,
 ): AnswerForm {
   const context = useServiceContext();
-  const navigation = useNavigation();
   const { confirm } = useDialogs();
   const { runAction } = useAction();
   const form = useForm({ defaultValues: initialValues });
@@ -94,9 +92,7 @@ export function useAnswerForm(
     return !hasSaveFailedRef.current || confirm(discardChangesRequest);
   }
 
-  usePreventRemove(true, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useLeaveGuard(confirmLeaving);
 
   return { form, hasSaveFailed, saveAnswer, setAwaitingPhoto, confirmLeaving };
 }

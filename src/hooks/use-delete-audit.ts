@@ -12,6 +12,12 @@ export function useDeleteAudit(audit: Audit): () => Promise<void> {
   const { runAction } = useAction();
   const { confirm } = useDialogs();
   const { showToast } = useToast();
+
+  function leaveScreen(): void {
+    showToast('Audit deleted');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return async () => {
     const isConfirmed = await confirm({
       title: 'Delete this audit?',
@@ -20,8 +26,6 @@ export function useDeleteAudit(audit: Audit): () => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    if (!(await runAction((context) => deleteAudit(context, audit.id), 'Could not delete'))) return;
-    showToast('Audit deleted');
-    if (navigation.isFocused()) navigation.goBack();
+    await runAction((context) => deleteAudit(context, audit.id, leaveScreen), 'Could not delete');
   };
 }

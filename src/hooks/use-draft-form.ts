@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
@@ -10,17 +9,10 @@ import { discardDraft } from '../services/drafts/discard-draft';
 import { saveDraft } from '../services/drafts/save-draft';
 import { runInBackground } from '../services/run-in-background';
 import { useToast } from '../ui/toast';
-import { useDialogs, type ConfirmRequest } from '../ui/use-dialogs';
+import { useDialogs } from '../ui/use-dialogs';
 import { useDebouncedWrite } from './use-debounced-write';
+import { discardChangesRequest, useLeaveGuard } from './use-leave-guard';
 import { useServiceContext } from './use-service-context';
-
-export const discardChangesRequest: ConfirmRequest = {
-  title: 'Discard your changes?',
-  message: 'What you entered here has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 export interface DraftFormOptions<Values extends FieldValues> {
   target: Pick<Draft, 'kind' | 'recordId' | 'auditId'>;
@@ -44,6 +36,8 @@ export interface DraftForm<Values extends FieldValues> {
   submitForm: (save: (values: Values) => Promise<boolean>) => Promise<boolean>;
   /** Stops writing the draft and asking before leaving, such as after the record is deleted. */
   finishEditing: () => void;
+  /** Asks if there are changes, and discards the draft. Call it before replacing the form. */
+  confirmLeaving: () => Promise<boolean>;
 }
 
 /** A screen's form that survives process termination and asks before its changes are dropped. */
@@ -52,7 +46,6 @@ export function useDraftForm<Values extends FieldValues>(
 ): DraftForm<Values> {
   const { target, schema, initialValues, draft } = options;
   const context = useServiceContext();
-  const navigation = useNavigation();
   const { confirm } = useDialogs();
   const { showToast } = useToast();
   const isFinishedRef = useRef(false);
@@ -112,10 +105,7 @@ export function useDraftForm<Values extends FieldValues>(
     return true;
   }
 
-  // Always on, so that a keystroke does not re-render the screen to update a dirty flag.
-  usePreventRemove(true, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useLeaveGuard(confirmLeaving);
 
   async function saveDraftNow(isAwaitingPhoto: boolean): Promise<void> {
     isAwaitingPhotoRef.current = isAwaitingPhoto;
@@ -145,5 +135,5 @@ export function useDraftForm<Values extends FieldValues>(
     return isSaved;
   }
 
-  return { form, finishEditing, saveDraftNow, submitForm };
+  return { form, confirmLeaving, finishEditing, saveDraftNow, submitForm };
 }

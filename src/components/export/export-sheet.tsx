@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { LowStorageError } from '../../domain/errors';
 import { toInlineLabel, type FindingLabels } from '../../domain/text';
-import { Banner } from '../../ui/banner';
 import { ButtonRow } from '../../ui/button-row';
 import { ChoiceGroup, ChoiceTile } from '../../ui/choice-tile';
 import { Sheet } from '../../ui/sheet';
+import { MissingPhotosBanner } from '../missing-photos-banner';
 import { ExportSizeBanner } from './export-size-banner';
 import { useExportActions } from './use-export-actions';
 import { useExportEstimate, type ExportFormat } from './use-export-estimate';
@@ -14,12 +14,6 @@ interface ExportSheetProps {
   auditId: string;
   labels: FindingLabels;
   onClose: () => void;
-}
-
-function describeMissingPhotos(findingNumbers: readonly number[], labels: FindingLabels): string {
-  const label = findingNumbers.length === 1 ? labels.findingLabel : labels.findingLabelPlural;
-  const findings = `${toInlineLabel(label)} ${findingNumbers.join(', ')}`;
-  return `Photos are missing from ${findings}. The report marks where they belong.`;
 }
 
 export function ExportSheet({ auditId, labels, onClose }: ExportSheetProps): ReactElement {
@@ -74,9 +68,7 @@ export function ExportSheet({ auditId, labels, onClose }: ExportSheetProps): Rea
         error={error}
         onRetry={() => void estimate.refetch()}
       />
-      {missingNumbers.length > 0 && (
-        <Banner tone="warning" text={describeMissingPhotos(missingNumbers, labels)} />
-      )}
+      <MissingPhotosBanner findingNumbers={missingNumbers} labels={labels} />
     </Sheet>
   );
 }

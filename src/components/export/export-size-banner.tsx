@@ -40,7 +40,7 @@ export function ExportSizeBanner({
     <Banner
       tone="warning"
       title={`${size}. Too large for most email.`}
-      text="The photos cannot be made smaller. Send it by chat or a shared drive."
+      text="Send it by chat or a shared drive."
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { AuditHeading } from '../../components/audit-heading';
 import type { AuditDetails } from '../../domain/audit-data';
 import { filterFindingHistories, type AuditFindingFilter } from '../../domain/audit-finding-filter';
 import { getNextStep } from '../../domain/audit-next-step';
@@ -14,7 +15,6 @@ import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { AuditBottomBar } from './audit-bottom-bar';
 import { AuditFindingList } from './audit-finding-list';
-import { AuditHeading } from './audit-heading';
 import { AuditStatusCard } from './audit-status-card';
 import { DueDateSelection } from './due-date-selection';
 import { FindingFilterChips, NoMatchingFindings } from './finding-filter-chips';
@@ -23,21 +23,13 @@ import { useAuditActions } from './use-audit-actions';
 /** A shorter list fits on about two screens and needs no filter. */
 const minFilteredFindingCount = 8;
 
-interface AuditOverviewProps {
-  details: AuditDetails;
-  onDeleting: () => void;
-}
-
-export function AuditOverview({ details, onDeleting }: AuditOverviewProps): ReactElement {
+export function AuditOverview({ details }: { details: AuditDetails }): ReactElement {
   const { audit, findings, profile } = details;
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
   const [filter, setFilter] = useState<AuditFindingFilter>({});
   const [isSelecting, setIsSelecting] = useState(false);
-  const { actions, openFinding, openMenu } = useAuditActions(details, {
-    onDeleting,
-    onSelectFindings: () => setIsSelecting(true),
-  });
+  const { actions, openFinding, openMenu } = useAuditActions(details, () => setIsSelecting(true));
   const counts = useMemo(() => countFindings(details, currentDate), [details, currentDate]);
   const histories = useMemo(
     () => filterFindingHistories(details, filter, currentDate),

@@ -10,9 +10,9 @@ import { getFindingHistories, isAwaitingReview } from '../../domain/finding-hist
 import type { Finding } from '../../domain/records/finding';
 import { formatCount, toInlineLabel } from '../../domain/text';
 import { useAction } from '../../hooks/use-action';
+import { useDeleteAudit } from '../../hooks/use-delete-audit';
 import { usePlatform } from '../../hooks/use-service-context';
 import { closeAudit } from '../../services/audits/close-audit';
-import { deleteAudit } from '../../services/audits/delete-audit';
 import { reopenAudit } from '../../services/audits/reopen-audit';
 import type { IconName } from '../../ui/icons';
 import { useToast } from '../../ui/toast';
@@ -54,14 +54,15 @@ function createAction(label: string, icon: IconName, run: () => unknown): AuditA
 
 export function useAuditActions(
   details: AuditDetails,
-  callbacks: { onDeleting: () => void; onSelectFindings: () => void },
+  onSelectFindings: () => void,
 ): AuditCommands {
   const { audit, profile } = details;
   const auditId = audit.id;
   const navigation = useNavigation();
   const { crypto, haptics } = usePlatform();
   const { runAction } = useAction();
-  const { confirm, chooseOption } = useDialogs();
+  const { chooseOption } = useDialogs();
+  const confirmDeletion = useDeleteAudit(audit);
   const { showToast } = useToast();
   const { menuOption, toggleLock, requestUnlock } = useAuditLock(audit);
   const sendBundle = useSendBundle();
@@ -94,20 +95,6 @@ export function useAuditActions(
     }
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Delete this audit?',
-      message: `“${audit.title}” is removed from this phone with its photos, responses and signatures. This cannot be undone.`,
-      confirmLabel: 'Delete audit',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    callbacks.onDeleting();
-    if (!(await runAction((context) => deleteAudit(context, auditId), 'Could not delete'))) return;
-    showToast('Audit deleted');
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   const responseCount = getFindingHistories(details).filter(isAwaitingReview).length;
   const reviewLabel =
     responseCount > 0 ? `Review ${formatCount(responseCount, 'response')}` : 'Review';
@@ -136,7 +123,7 @@ export function useAuditActions(
     close: createAction('Close audit', 'circle-check', runClosing),
     reopen: createAction('Reopen', 'rotate-ccw', runReopening),
     changeDueDates: createAction('Change due dates', 'calendar-clock', async () => {
-      if (await requestUnlock()) callbacks.onSelectFindings();
+      if (await requestUnlock()) onSelectFindings();
     }),
     reorder: createAction('Reorder', 'arrow-up-down', () => openEditor('ReorderFindings')),
     followUp: createAction('Audit this location again', 'repeat', () =>

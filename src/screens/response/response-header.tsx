@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AuditHeading } from '../../components/audit-heading';
 import { AuditStatusChip } from '../../components/status-chip';
 import { countAnswers } from '../../domain/answer-state';
 import type { AuditDetails } from '../../domain/audit-data';
@@ -9,7 +10,6 @@ import { Chip } from '../../ui/chip';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { AuditHeading } from '../audit/audit-heading';
 import { formatAnswerProgress } from './answer-labels';
 
 export function ResponseHeader({ details }: { details: AuditDetails }): ReactElement {

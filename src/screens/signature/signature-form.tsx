@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, type View } from 'react-native';
@@ -18,6 +18,7 @@ import {
 import type { Stroke } from '../../domain/stroke-geometry';
 import { toInlineLabel } from '../../domain/text';
 import { useAction } from '../../hooks/use-action';
+import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { usePlatform } from '../../hooks/use-service-context';
 import { signAudit } from '../../services/audits/sign-audit';
 import { BottomBar } from '../../ui/bottom-bar';
@@ -48,7 +49,7 @@ export function SignatureForm({ details }: { details: AuditDetails }): ReactElem
   const isDrawn = hasSignature(strokes);
 
   async function confirmLeaving(): Promise<boolean> {
-    if (isStoredRef.current) return true;
+    if (!isDrawn || isStoredRef.current) return true;
     if (isPending) return false;
     return confirm({
       title: 'Discard your signature?',
@@ -59,9 +60,7 @@ export function SignatureForm({ details }: { details: AuditDetails }): ReactElem
     });
   }
 
-  usePreventRemove(isDrawn, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useLeaveGuard(confirmLeaving);
 
   function addStroke(stroke: Stroke): void {
     Keyboard.dismiss();

@@ -3,7 +3,13 @@ import { runInBackground } from '../run-in-background';
 import type { ServiceContext } from '../service-context';
 import { changeAudits } from './change-audit';
 
-export async function deleteAudit(context: ServiceContext, auditId: string): Promise<void> {
+/** `onCommit` runs once the rows are gone, before the slower deletion of the image files. */
+export async function deleteAudit(
+  context: ServiceContext,
+  auditId: string,
+  onCommit?: () => void,
+): Promise<void> {
   await changeAudits(context, [auditId], () => []);
+  onCommit?.();
   await runInBackground('deleteUnreferencedImages', () => deleteUnreferencedImages(context));
 }

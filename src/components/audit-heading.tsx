@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { AuditDetails } from '../../domain/audit-data';
-import { formatDate } from '../../domain/format-date';
-import { joinDetails } from '../../domain/text';
-import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
-import { Row, Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { sizes, spacing } from '../../ui/tokens';
+import type { AuditDetails } from '../domain/audit-data';
+import { formatDate } from '../domain/format-date';
+import { joinDetails } from '../domain/text';
+import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { Row, Stack } from '../ui/stack';
+import { Text } from '../ui/text';
+import { sizes, spacing } from '../ui/tokens';
 
 interface AuditHeadingProps {
   details: AuditDetails;
