@@ -29,9 +29,13 @@ export async function readImageSize(bytes: Uint8Array): Promise<ImageSize> {
   return { width, height };
 }
 
-export async function convertToJpeg(sourceBytes: Uint8Array, maxEdgePx: number, quality: number) {
+export async function convertToJpeg(
+  source: Uint8Array | string,
+  maxEdgePx: number,
+  quality: number,
+) {
   const sharp = await loadSharp();
-  const { data, info } = await sharp(sourceBytes)
+  const { data, info } = await sharp(source)
     .rotate()
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
