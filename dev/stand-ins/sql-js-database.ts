@@ -55,8 +55,13 @@ function createSnapshot(sqlJs: SqlJsStatic, connection: SqlJsDatabase): Uint8Arr
   }
 }
 
+/** Runs on every close, where `every` with a callback would take longer than SQLite's own work. */
 function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
-  return left.length === right.length && left.every((byte, index) => byte === right[index]);
+  if (left.length !== right.length) return false;
+  for (let index = 0; index < left.length; index += 1) {
+    if (left[index] !== right[index]) return false;
+  }
+  return true;
 }
 
 async function openDatabase(
@@ -70,7 +75,7 @@ async function openDatabase(
   }
   let storedBytes = await readFile(fileSystem, path);
   // sql.js takes ownership of the array and writes to it, so it receives a copy.
-  const connection = new sqlJs.Database(Uint8Array.from(storedBytes));
+  const connection = new sqlJs.Database(new Uint8Array(storedBytes));
   const attachments: SqlJsDatabase[] = [];
   let storedRevision: string;
   try {
@@ -114,7 +119,7 @@ async function openDatabase(
     },
     async attachDatabase(attachedPath, schemaName) {
       const attachment = new sqlJs.Database(
-        Uint8Array.from(await readFile(fileSystem, attachedPath)),
+        new Uint8Array(await readFile(fileSystem, attachedPath)),
       );
       attachments.push(attachment);
       connection.run('ATTACH DATABASE ? AS ?', [getInternalPath(attachment), schemaName]);

@@ -35,9 +35,7 @@ export class FakeFileSystem implements FileSystem {
 
   async createDirectory(path: FilePath) {
     this.assertMissing(path);
-    for (let current: string = path; current.includes('/'); current = getParentPath(current)) {
-      this.directories.add(current);
-    }
+    this.addDirectories(path);
   }
 
   async listDirectory(path: FilePath) {
@@ -128,6 +126,12 @@ export class FakeFileSystem implements FileSystem {
     this.appendChunk(path, bytes);
   }
 
+  /** As `writeFile`, but first creates the missing parent directories. */
+  writeFileWithParents(path: FilePath, bytes: Uint8Array) {
+    this.addDirectories(getParentPath(path));
+    this.writeFile(path, bytes);
+  }
+
   /** Creates a file that belongs to another app and uses none of the capacity. */
   createExternalFile(bytes: Uint8Array): ExternalFile {
     const uri = `content://external/${this.externalFiles.size + 1}`;
@@ -160,6 +164,12 @@ export class FakeFileSystem implements FileSystem {
   resetStatistics() {
     this.largestReadBytes = 0;
     this.largestWriteBytes = 0;
+  }
+
+  private addDirectories(path: string) {
+    for (let current = path; current.includes('/'); current = getParentPath(current)) {
+      this.directories.add(current);
+    }
   }
 
   /** A write that exceeds the capacity leaves a partial file, as on a real disk. */

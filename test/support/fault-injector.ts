@@ -1,7 +1,10 @@
 import { createDiskFullError } from '../fakes/fake-file-system';
 import type { AppProcess } from './app-process';
 
-export type FaultKind = 'diskFull' | 'termination';
+/** A `diskFull` fault persists. An `ioError` fails one operation, so that later ones can succeed. */
+export const faultKinds = ['diskFull', 'ioError', 'termination'] as const;
+
+export type FaultKind = (typeof faultKinds)[number];
 
 /**
  * How an operation behaves on a full disk: a `write` always fails, a `cleanup` (deletion, ROLLBACK)
@@ -60,6 +63,7 @@ export class FaultInjector {
         appProcess.terminate();
         throw new Error(`The process was terminated before ${description}`);
       }
+      if (fault.kind === 'ioError') throw new Error(`EIO: I/O error in ${description}`);
       this.isDiskFull = true;
     }
     if (isTarget ? kind !== 'cleanup' : this.isDiskFull && kind === 'write') {

@@ -50,6 +50,13 @@ export class TestDevice extends SystemUi {
     this.epochMs += durationMs;
   }
 
+  /** Until `restart`, generates the same UUIDs on every run. They start with the digit `prefix`. */
+  generateSequentialIds(prefix = 1) {
+    let idCount = 0;
+    this.platform.crypto.createUuid = () =>
+      `${prefix}0000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`;
+  }
+
   createExternalFile(bytes: Uint8Array) {
     return this.fileSystem.createExternalFile(bytes);
   }
