@@ -5,7 +5,7 @@ export type BundleErrorReason =
   | 'truncated'
   | 'overLimit'
   | 'newerVersion'
-  | 'backupFile'
+  | 'zipArchive'
   | 'noMatchingAudit'
   | 'ownRequest';
 
@@ -16,7 +16,7 @@ const titles: Record<BundleErrorReason, string> = {
   truncated: invalidTitle,
   overLimit: 'This bundle is too large',
   newerVersion: 'This bundle needs a newer app',
-  backupFile: 'This looks like a backup file',
+  zipArchive: 'This is a different kind of file',
   noMatchingAudit: 'No matching audit',
   ownRequest: 'You created this audit',
 };

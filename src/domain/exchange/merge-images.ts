@@ -5,7 +5,7 @@ import type { Photo } from '../records/photo';
 import type { Signature } from '../records/signature';
 import type { BundlePhoto, BundleSignature, IncomingImage } from './bundle';
 
-/** The size in bytes of stored image files. A path without an entry has no file. */
+/** The size in bytes of stored image files. A missing or damaged file has no entry. */
 export type StoredFileSizes = ReadonlyMap<FilePath, number>;
 
 function isPreferred(

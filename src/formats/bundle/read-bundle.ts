@@ -54,8 +54,9 @@ function assertTextFile(firstChunk: Uint8Array): void {
   const start = String.fromCharCode(...firstChunk.subarray(0, 4));
   if (start === 'PK\x03\x04') {
     throw new BundleError(
-      'backupFile',
-      'It is a zip archive, not an audit bundle. To restore a backup, open Backups in Settings.',
+      'zipArchive',
+      'It looks like a backup, a spreadsheet or another zip file. Choose a file whose name ends in ' +
+        '.auditbundle. To restore a backup, open Backups in Settings.',
     );
   }
   if (['\xff\xfe', '\xfe\xff', '{\0', '\0{'].includes(start.slice(0, 2))) {

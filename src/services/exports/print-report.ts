@@ -10,6 +10,7 @@ import type { ImageUris, Report } from '../../formats/report/report';
 import { pageMarginPt } from '../../formats/report/report-styles';
 import type { Platform } from '../../platform/platform';
 import { reportProgress, type JobOptions } from '../files/job-progress';
+import { readIntactImageSize } from '../files/read-file-sizes';
 import { createImageReader, type ImageReader } from '../photos/photo-reduction';
 import { getUnreducedPaths, type ReportPlan } from './plan-report';
 import { printPdf } from './print-pdf';
@@ -25,7 +26,7 @@ async function readUnreducedImages(platform: Platform, report: Report): Promise<
   const { fileSystem } = platform;
   const imageUris = new Map<FilePath, Html>();
   for (const path of getUnreducedPaths(report)) {
-    if (!(await fileSystem.getFileSize(path))) continue;
+    if ((await readIntactImageSize({ platform }, path)) === null) continue;
     const mimeType = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
     imageUris.set(path, createDataUri(mimeType, await fileSystem.readBase64(path)));
   }

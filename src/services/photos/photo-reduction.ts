@@ -2,6 +2,7 @@ import { joinPath, type FilePath } from '../../domain/file-path';
 import { maxPhotoEdgePx } from '../../domain/limits';
 import type { ImageSize } from '../../platform/images';
 import { reportProgress, throwIfCancelled, type JobOptions } from '../files/job-progress';
+import { readIntactImageSize } from '../files/read-file-sizes';
 import type { ServiceContext } from '../service-context';
 
 /** The largest attachment that stays below common mail limits after MIME encoding. */
@@ -41,8 +42,9 @@ export interface ReductionRequest {
 }
 
 export interface ReductionPlan {
-  /** The images whose files exist. */
+  /** The images whose files are intact. */
   images: MeasuredImage[];
+  /** Includes the damaged files. */
   missingPaths: FilePath[];
   budgetBytes: number;
   /** The long edge to encode at, or null if the images are embedded unchanged. */
@@ -54,7 +56,7 @@ export interface ReductionPlan {
   isWithinBudget: boolean;
 }
 
-/** Returns the image at `path` as it is to be embedded, or null if its file is missing. */
+/** Returns the image at `path` as it is to be embedded, or null if it is in `missingPaths`. */
 export type ImageReader = (path: FilePath) => Promise<EmbeddedImage | null>;
 
 function sumBytes(images: readonly MeasuredImage[]): number {
@@ -125,8 +127,8 @@ async function measureImages(
   const missingPaths: FilePath[] = [];
   for (const [index, { path, width, height }] of sources.entries()) {
     if (index % 50 === 0) await reportProgress(options, 0);
-    const sizeBytes = await context.platform.fileSystem.getFileSize(path);
-    if (sizeBytes) images.push({ path, width, height, sizeBytes });
+    const sizeBytes = await readIntactImageSize(context, path);
+    if (sizeBytes !== null) images.push({ path, width, height, sizeBytes });
     else missingPaths.push(path);
   }
   return { images, missingPaths };

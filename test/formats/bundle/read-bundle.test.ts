@@ -131,8 +131,14 @@ it('reports a newer version whose other fields it does not understand', async ()
   });
 });
 
-it('recognizes a zip archive as a backup', async () => {
-  const archive = zipSync({ 'manifest.json': new Uint8Array(2) });
+it.each([
+  ['backup', 'manifest.json'],
+  ['spreadsheet', 'xl/workbook.xml'],
+])('names a %s as a possible cause for its zip archive', async (fileKind, entryName) => {
+  const archive = zipSync({ [entryName]: new Uint8Array(2) });
 
-  await expect(readFile(archive)).rejects.toMatchObject({ reason: 'backupFile' });
+  await expect(readFile(archive)).rejects.toMatchObject({
+    reason: 'zipArchive',
+    message: expect.stringContaining(`a ${fileKind}`),
+  });
 });
