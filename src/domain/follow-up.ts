@@ -62,3 +62,13 @@ export function applyFollowUp(
   }
   return [previous, followUp];
 }
+
+/** Returns the ids of the earlier findings that `followUps` supersede. Triggers store the flag. */
+export function getSupersededFindingIds(followUps: readonly AuditData[]): Set<string> {
+  return new Set(
+    followUps
+      .filter(({ audit }) => audit.origin === 'owned' && audit.status !== 'draft')
+      .flatMap(({ findings }) => findings.filter(({ withdrawnAt }) => withdrawnAt === null))
+      .flatMap(({ previousFindingId }) => previousFindingId ?? []),
+  );
+}

@@ -5,6 +5,7 @@ import { clearDraftReferences } from '../domain/draft-references';
 import { idSchema } from '../domain/records/fields';
 import { splitSearchTerms } from '../domain/text';
 import type { Database } from '../platform/database';
+import { isNotDraftRepeatSql } from './finding-filter-sql';
 import { selectRecords } from './row-codec';
 import { selectOne, type Page } from './sql';
 import type { Storage } from './storage';
@@ -59,7 +60,8 @@ async function selectEntry<Name extends DirectoryTableName>(
        (SELECT id ${auditsSql} ORDER BY auditDate DESC, createdAt DESC LIMIT 1) AS latestAuditId,
        count(*) AS openFindingCount,
        count(*) FILTER (WHERE dueDate < ?) AS overdueFindingCount
-     FROM openFindings WHERE auditId IN (SELECT id ${auditsSql})`,
+     FROM audits CROSS JOIN openFindings AS findings ON findings.auditId = audits.id
+     WHERE audits.${auditColumns[tableName]} = ? AND ${isNotDraftRepeatSql}`,
     [record.id, record.id, currentDate, record.id],
   );
   return { record, ...usage };

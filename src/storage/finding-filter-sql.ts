@@ -28,7 +28,7 @@ const isActiveSql =
 
 // isSuperseded is not yet set while the follow-up audit is a draft, nor on an auditee's copy until
 // the earlier audit is sent again. These two conditions keep one finding of each such pair.
-const isNotDraftRepeatSql = `(audits.status != 'draft' OR findings.previousFindingId IS NULL
+export const isNotDraftRepeatSql = `(audits.status != 'draft' OR findings.previousFindingId IS NULL
   OR NOT EXISTS (SELECT 1 FROM openFindings WHERE openFindings.id = findings.previousFindingId))`;
 const hasNoReceivedRepeatSql = `(audits.origin = 'owned' OR NOT EXISTS (
   SELECT 1 FROM findings AS repeats

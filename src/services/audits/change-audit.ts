@@ -2,7 +2,9 @@ import { assertWithinLimits, updateAudit } from '../../domain/audit-data';
 import type { AuditData, AuditDetails, ChangeContext } from '../../domain/audit-data';
 import { toTimestamp } from '../../domain/calendar-date';
 import { UserFacingError } from '../../domain/errors';
+import { getSupersededFindingIds } from '../../domain/follow-up';
 import { readAuditDetails, writeAudits } from '../../storage/audit-records';
+import { readPreviousAudits, type PreviousAudit } from '../../storage/repeated-findings';
 import { assertAuditUnlocked } from '../pin/pin-guard';
 import { createChangeContext, type ServiceContext } from '../service-context';
 
@@ -18,21 +20,37 @@ export async function getAuditDetails(
   return requireAudit(await readAuditDetails(context.storage, auditId));
 }
 
+/** Signing, editing or deleting a follow-up also changes which earlier findings are superseded. */
+function assertPreviousAuditsUnlocked(
+  context: ServiceContext,
+  previousAudits: readonly PreviousAudit[],
+  followUps: { before: AuditData[]; after: AuditData[] },
+): void {
+  const idsBefore = getSupersededFindingIds(followUps.before);
+  const idsAfter = getSupersededFindingIds(followUps.after);
+  for (const { findingId, ...audit } of previousAudits) {
+    if (idsBefore.has(findingId) !== idsAfter.has(findingId)) assertAuditUnlocked(context, audit);
+  }
+}
+
 /**
  * The only way in which a service creates, changes or deletes audits, so that the PIN check and
  * the limits cover every change. `applyChange` receives the audits of `auditIds` that exist, and
  * returns those that exist afterwards.
  */
-export function changeAudits(
+export async function changeAudits(
   context: ServiceContext,
   auditIds: readonly string[],
   applyChange: (storedAudits: AuditData[], change: ChangeContext) => AuditData[],
   deletedDraftId?: string,
 ): Promise<AuditData[]> {
+  const previousAudits = await readPreviousAudits(context.storage, auditIds);
   function applyGuardedChange(storedAudits: AuditData[]): AuditData[] {
     for (const { audit } of storedAudits) assertAuditUnlocked(context, audit);
     const change = createChangeContext(context);
-    return applyChange(storedAudits, change).map((data) => {
+    const audits = applyChange(storedAudits, change);
+    assertPreviousAuditsUnlocked(context, previousAudits, { before: storedAudits, after: audits });
+    return audits.map((data) => {
       if (storedAudits.includes(data)) return data;
       assertWithinLimits(data);
       return updateAudit(data, { updatedAt: toTimestamp(change.epochMs) });

@@ -18,7 +18,10 @@ export class PinRequiredError extends Error {
   }
 }
 
-export function assertAuditUnlocked(context: ServiceContext, audit: Audit): void {
+export function assertAuditUnlocked(
+  context: ServiceContext,
+  audit: Pick<Audit, 'id' | 'title' | 'lockedByPin'>,
+): void {
   if (audit.lockedByPin && !context.authorizedPinScopes.has(audit.id)) {
     throw new PinRequiredError(audit.id, `${audit.title} is locked.`);
   }

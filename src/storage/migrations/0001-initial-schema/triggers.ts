@@ -15,17 +15,23 @@ BEGIN SELECT RAISE(ABORT, '${tableName}.auditId is immutable'); END;`,
 );
 
 // Only owned findings have a severityId. A received finding takes isSuperseded from its sender.
+// A closed audit is read-only, so its findings are updated only when it is reopened.
 const updateSuperseded = `
   UPDATE findings SET isSuperseded = EXISTS (
     SELECT 1 FROM findings AS repeats JOIN audits ON audits.id = repeats.auditId
     WHERE repeats.previousFindingId = findings.id AND repeats.withdrawnAt IS NULL
       AND audits.origin = 'owned' AND audits.status != 'draft'
-  ) WHERE +severityId IS NOT NULL AND id`;
+  ) WHERE +severityId IS NOT NULL
+    AND (SELECT status FROM audits WHERE audits.id = findings.auditId) != 'closed' AND id`;
 
 const supersededTriggers = `
 CREATE TRIGGER supersedeOnSignOff AFTER UPDATE OF status ON audits
 WHEN (old.status = 'draft') != (new.status = 'draft')
 BEGIN ${updateSuperseded} IN (SELECT previousFindingId FROM findings WHERE auditId = new.id); END;
+
+CREATE TRIGGER supersedeOnReopening AFTER UPDATE OF status ON audits
+WHEN old.status = 'closed' AND new.status != 'closed'
+BEGIN ${updateSuperseded} IN (SELECT id FROM findings WHERE auditId = new.id); END;
 
 CREATE TRIGGER supersedeOnRepeatDeletion AFTER DELETE ON findings
 WHEN old.previousFindingId IS NOT NULL
