@@ -6,7 +6,7 @@ import { PinPrompt } from '../components/pin/pin-prompt';
 import { useBackgroundTasks } from '../hooks/use-background-tasks';
 import { PinPromptContext } from '../hooks/use-pin-prompt';
 import { useServiceContext } from '../hooks/use-service-context';
-import { readDrafts } from '../storage/draft-records';
+import { resumeDrafts } from '../services/drafts/resume-drafts';
 import { OverlayProvider } from '../ui/overlay';
 import { useTheme } from '../ui/theme';
 import { getInitialState } from './initial-state';
@@ -19,7 +19,7 @@ function AppListeners(): ReactElement {
 }
 
 export function AppNavigation(): ReactElement | null {
-  const { storage, platform } = useServiceContext();
+  const context = useServiceContext();
   const { scheme, colors } = useTheme();
   const [initialState, setInitialState] = useState<InitialState>();
   const [isReady, setIsReady] = useState(false);
@@ -33,7 +33,7 @@ export function AppNavigation(): ReactElement | null {
   );
 
   useEffect(() => {
-    readDrafts(storage).then(
+    resumeDrafts(context).then(
       (drafts) => setInitialState(getInitialState(drafts)),
       (error: unknown) => {
         // An unreadable draft must not make the stored audits unreachable.
@@ -41,11 +41,11 @@ export function AppNavigation(): ReactElement | null {
         setInitialState(getInitialState([]));
       },
     );
-  }, [storage]);
+  }, [context]);
 
   function handleReady(): void {
     setIsReady(true);
-    platform.appShell.hideSplashScreen();
+    context.platform.appShell.hideSplashScreen();
   }
 
   if (!initialState) return null;
