@@ -20,13 +20,17 @@ const reminderTableNames: readonly TableName[] = [
   'settings',
 ];
 
-/** The screens that hold no input, and so can be closed without losing any. */
-const readOnlyRouteNames = new Set<string>([
+/**
+ * The screens that can be closed without losing input. `Response` saves its answer on leaving; if
+ * it stayed open, its stale form could overwrite the same answer edited on a screen above it.
+ */
+const closableRouteNames = new Set<string>([
   'Tabs',
   'Audit',
   'AuditTimeline',
   'Finding',
   'FindingList',
+  'Response',
   'Location',
   'Contact',
   'Settings',
@@ -91,7 +95,7 @@ function usePermissionPrompt(): void {
 /** Returns to the Due tab. If that would close an editor, opens the same findings above it. */
 function openDueFindings(navigation: RootNavigation): void {
   const routes = navigation.getRootState()?.routes ?? [];
-  if (routes.every(({ name }) => readOnlyRouteNames.has(name))) {
+  if (routes.every(({ name }) => closableRouteNames.has(name))) {
     navigation.dispatch(CommonActions.navigate('Tabs', { screen: 'Due' }, { pop: true }));
   } else {
     const params: StackParamList['FindingList'] = { title: 'Due', filter: { state: 'open' } };

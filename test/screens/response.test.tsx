@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { signAndConfirm } from '../support/drawing';
 import { answerFindings, sendRequest, startExchange } from '../support/exchange';
@@ -97,4 +97,16 @@ it('counts an answer to an edited finding again once the auditee keeps it', asyn
   await app.press('Keep my answer');
 
   expect(await app.findByText('2 of 2 answered')).toBeVisible();
+});
+
+it('saves and closes an answer when a reminder is tapped, so that no stale form remains', async () => {
+  const app = await renderReceivedAudit();
+  await app.press(/^1\. Guard missing/);
+  await app.type('Response note', 'Guard ordered');
+
+  await act(async () => app.device.notificationScheduler.tapNotification('reminder-2027-01-15'));
+
+  await app.findByRole('tab', { name: 'Due', selected: true });
+  await app.press(/Guard missing/);
+  expect(await app.findByDisplayValue('Guard ordered')).toBeVisible();
 });

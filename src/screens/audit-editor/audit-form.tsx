@@ -7,7 +7,7 @@ import { auditInputSchema, type AuditInput } from '../../domain/records/audit';
 import { useAction } from '../../hooks/use-action';
 import type { AuditEditorData } from '../../hooks/use-audit-editor-data';
 import { useDraftForm } from '../../hooks/use-draft-form';
-import { useSignOffConfirmation } from '../../hooks/use-sign-off-confirmation';
+import { useEditConfirmation } from '../../hooks/use-edit-confirmation';
 import { saveAudit } from '../../services/audits/save-audit';
 import { BottomBar } from '../../ui/bottom-bar';
 import { FormTextField } from '../../ui/form-text-field';
@@ -18,7 +18,7 @@ import { AuditDateField, ContactField, LocationField } from './audit-fields';
 export function AuditForm({ audit, initialValues, draft }: AuditEditorData): ReactElement {
   const navigation = useNavigation();
   const { runAction, isPending } = useAction();
-  const confirmChange = useSignOffConfirmation();
+  const confirmEdit = useEditConfirmation();
   const { form, submitForm } = useDraftForm({
     target: { kind: 'audit', recordId: initialValues.id, auditId: audit?.id ?? null },
     schema: auditInputSchema,
@@ -27,8 +27,14 @@ export function AuditForm({ audit, initialValues, draft }: AuditEditorData): Rea
   });
 
   async function saveInput(input: AuditInput): Promise<boolean> {
-    if (audit && isAuditChanged(audit, input) && !(await confirmChange(audit))) return false;
-    return runAction((context) => saveAudit(context, input));
+    const isConfirmed =
+      audit === null ||
+      (await confirmEdit({
+        auditId: audit.id,
+        isChange: (current) => isAuditChanged(current.audit, input),
+        isStale: (current) => isAuditChanged(current.audit, initialValues),
+      }));
+    return isConfirmed && runAction((context) => saveAudit(context, input));
   }
 
   async function submitAudit(): Promise<void> {

@@ -4,10 +4,11 @@ import { useState } from 'react';
 import type { AuditDetails } from '../../domain/audit-data';
 import { applyFindingDeletion, isFindingChanged } from '../../domain/edit-findings';
 import { toFindingEdit, type FindingFormValues } from '../../domain/finding-form';
+import { toInlineLabel } from '../../domain/text';
 import { useAction } from '../../hooks/use-action';
 import type { DraftForm } from '../../hooks/use-draft-form';
+import { useEditConfirmation } from '../../hooks/use-edit-confirmation';
 import { usePlatform } from '../../hooks/use-service-context';
-import { useSignOffConfirmation } from '../../hooks/use-sign-off-confirmation';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteFinding } from '../../services/findings/delete-finding';
 import { saveFinding } from '../../services/findings/save-finding';
@@ -40,13 +41,21 @@ export function useFindingActions(options: FindingActionOptions): FindingActions
   const { runAction } = useAction();
   const { confirm } = useDialogs();
   const { showToast } = useToast();
-  const confirmSignOffChange = useSignOffConfirmation();
+  const confirmEdit = useEditConfirmation();
   const [pendingStep, setPendingStep] = useState<NextStep | null>(null);
+
+  function getRevision({ findings }: AuditDetails): number | undefined {
+    return findings.find(({ id }) => id === findingId)?.revision;
+  }
 
   async function saveValues(values: FindingFormValues): Promise<boolean> {
     const edit = toFindingEdit(values);
-    if (isFindingChanged(details, edit) && !(await confirmSignOffChange(audit))) return false;
-    return runAction((context) => saveFinding(context, audit.id, edit));
+    const isConfirmed = await confirmEdit({
+      auditId: audit.id,
+      isChange: (current) => isFindingChanged(current, edit),
+      isStale: (current) => getRevision(current) !== getRevision(details),
+    });
+    return isConfirmed && runAction((context) => saveFinding(context, audit.id, edit));
   }
 
   async function submitFinding(nextStep: NextStep): Promise<void> {
@@ -72,7 +81,7 @@ export function useFindingActions(options: FindingActionOptions): FindingActions
         'The audit returns to draft and you will need to sign it again.',
     ];
     const isConfirmed = await confirm({
-      title: `${verb} ${title}?`,
+      title: `${verb} ${toInlineLabel(title)}?`,
       message: consequences.filter(Boolean).join(' '),
       confirmLabel: verb,
       isDestructive: true,

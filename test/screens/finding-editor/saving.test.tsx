@@ -198,3 +198,43 @@ describe('after sign-off', () => {
     expect((await readStoredAudit()).findings).toMatchObject([{ withdrawnAt: expect.any(String) }]);
   });
 });
+
+describe('after the same finding was saved in a second editor', () => {
+  async function returnToStaleEditor() {
+    const opened = await openAudit(seedFinding);
+    const { app, device } = opened;
+    await app.press(/Guard missing/);
+    await app.findByLabelText('Description');
+    await act(async () => device.notificationScheduler.tapNotification('reminder-2027-01-15'));
+    await app.press(/Guard missing.*North Quay Yard/);
+    await app.press('Edit');
+    await app.type('Description', 'Guard loose');
+    await app.press('Save');
+    await app.findByRole('button', { name: 'Edit' });
+    await app.press('Back');
+    await app.findByRole('button', { name: /Guard loose.*North Quay Yard/ });
+    await app.press('Back');
+    await app.press('High');
+    return opened;
+  }
+
+  it('keeps the newer version if the user declines to replace it', async () => {
+    const { app, readStoredAudit } = await returnToStaleEditor();
+
+    await app.press('Save');
+    await app.findByText('Replace the newer version?');
+    await app.press('Cancel');
+
+    expect((await readStoredAudit()).findings).toMatchObject([{ description: 'Guard loose' }]);
+  });
+
+  it('saves its own values once the user confirms', async () => {
+    const { app, readStoredAudit } = await returnToStaleEditor();
+
+    await app.press('Save');
+    await app.press('Replace');
+
+    await waitUntilEditorCloses(app);
+    expect((await readStoredAudit()).findings).toMatchObject([{ description: 'Guard missing' }]);
+  });
+});
