@@ -44,6 +44,12 @@ export function hasCurrentContent(finding: Pick<Finding, 'revision' | 'listedRev
   return finding.listedRevision === null || finding.revision >= finding.listedRevision;
 }
 
+/** A request carries only open findings, so the content of any other never arrives. */
+export function getDisplayDescription(finding: Finding): string {
+  if (finding.description !== '') return finding.description;
+  return isOpen(finding) ? 'Not received yet' : 'Not sent to you, as it needs no answer';
+}
+
 /** `severities` are this device's. A received finding carries its own level. */
 export function getSeverityLevel(
   finding: Pick<Finding, 'severityId' | 'senderSeverity'>,

@@ -1,7 +1,7 @@
 import type { AuditDetails } from '../domain/audit-data';
 import type { Timestamp } from '../domain/calendar-date';
 import { getReviewLabel, outcomeLabels, type HistoryEntry } from '../domain/finding-history';
-import { getSeverityLevel, hasCurrentContent } from '../domain/finding-state';
+import { getSeverityLevel, hasCurrentContent, isOpen } from '../domain/finding-state';
 import type { Finding } from '../domain/records/finding';
 import type { SeverityLevel } from '../domain/records/severity';
 
@@ -10,20 +10,18 @@ export function hasContent(finding: Finding): boolean {
   return finding.description !== '';
 }
 
-export function getExportedDescription(finding: Finding): string {
-  return hasContent(finding) ? finding.description : 'Not received yet';
-}
-
 export function getExportedSeverity(finding: Finding, details: AuditDetails): SeverityLevel | null {
   return hasContent(finding) ? getSeverityLevel(finding, details.severities) : null;
 }
 
 /** Returns what a reader must know about the finding, besides its state. */
 export function getFindingRemarks(finding: Finding): string[] {
+  const isOutdated = hasContent(finding) && !hasCurrentContent(finding);
   return [
     finding.previousFindingId !== null && 'Repeat from an earlier audit',
     finding.isSuperseded && 'Raised again in a follow-up audit',
-    hasContent(finding) && !hasCurrentContent(finding) && 'Latest changes not received yet',
+    isOutdated &&
+      (isOpen(finding) ? 'Latest changes not received yet' : 'Edited later by the auditor'),
   ].filter((remark) => remark !== false);
 }
 

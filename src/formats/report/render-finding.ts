@@ -1,15 +1,10 @@
 import { toLocalDate, type Timestamp } from '../../domain/calendar-date';
 import type { HistoryEntry } from '../../domain/finding-history';
-import { isOverdue } from '../../domain/finding-state';
+import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
 import { joinDetails } from '../../domain/text';
-import {
-  getExportedDescription,
-  getExportedSeverity,
-  getFindingRemarks,
-  summarizeEntry,
-} from '../finding-labels';
+import { getExportedSeverity, getFindingRemarks, summarizeEntry } from '../finding-labels';
 import { html, renderText, type Html } from './html';
 import { getAspectRatio, renderPhotoRows } from './render-photos';
 import { getEntryId, type ImageUris, type Report, type ReportFinding } from './report';
@@ -107,7 +102,7 @@ export function renderFinding(
 ): Html {
   const { finding, photos } = reportFinding;
   const { requiredAction } = finding;
-  const description = getExportedDescription(finding);
+  const description = getDisplayDescription(finding);
   const title = truncateLine(description, maxHeadingLength);
   const facts = renderFindingFacts(finding, report);
   const action = requiredAction !== '' && renderNote('Required action', '', requiredAction);

@@ -1,14 +1,9 @@
 import { countFindings, countFindingsBySeverity } from '../../domain/audit-summary';
-import { isOverdue } from '../../domain/finding-state';
+import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate, formatShortDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
 import { joinDetails, toInlineLabel } from '../../domain/text';
-import {
-  getExportedDescription,
-  getExportedSeverity,
-  getFindingRemarks,
-  hasContent,
-} from '../finding-labels';
+import { getExportedSeverity, getFindingRemarks, hasContent } from '../finding-labels';
 import { html, renderText, type Html } from './html';
 import type { ImageUris, Report } from './report';
 import {
@@ -100,7 +95,7 @@ function renderTableRow(finding: Finding, report: Report): Html {
   return html`<tr>
     <td class="strong">${finding.findingNumber}</td>
     <td>
-      ${renderText(truncateLine(getExportedDescription(finding), maxTableDescriptionLength))}
+      ${renderText(truncateLine(getDisplayDescription(finding), maxTableDescriptionLength))}
       ${renderText(joinDetails(getFindingRemarks(finding)), 'caption')}
     </td>
     <td>${renderSeverity(getExportedSeverity(finding, report.details))}</td>

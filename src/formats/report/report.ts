@@ -57,13 +57,15 @@ function createReportFindings(details: AuditDetails): ReportFinding[] {
   });
 }
 
-/** Prefers a landscape photo, because the cover is a wide crop. */
+/** Prefers a landscape photo without markup, because the cover is a wide crop. */
 function selectCoverPhoto(findings: readonly ReportFinding[]): Photo | null {
   const photos = findings
     .filter(({ finding }) => isActive(finding))
     .flatMap((reportFinding) => reportFinding.photos)
     .filter(({ ownerType }) => ownerType === 'finding');
-  return photos.find(({ width, height }) => width > height) ?? photos[0] ?? null;
+  const landscapePhotos = photos.filter(({ width, height }) => width > height);
+  const unmarkedPhoto = landscapePhotos.find(({ annotatedPath }) => annotatedPath === null);
+  return unmarkedPhoto ?? landscapePhotos[0] ?? photos[0] ?? null;
 }
 
 export function createReport(

@@ -8,12 +8,16 @@ import {
   getLatestResponses,
   type FindingHistory,
 } from '../../domain/finding-history';
-import { findingStateLabels, getFindingState, isOverdue } from '../../domain/finding-state';
+import {
+  findingStateLabels,
+  getDisplayDescription,
+  getFindingState,
+  isOverdue,
+} from '../../domain/finding-state';
 import { groupPhotosByOwnerId } from '../../domain/owned-photos';
 import type { Finding } from '../../domain/records/finding';
 import { joinDetails } from '../../domain/text';
 import {
-  getExportedDescription,
   getExportedSeverity,
   getFindingRemarks,
   summarizeEntry,
@@ -41,7 +45,7 @@ function createFindingSheet(details: AuditDetails): Sheet {
       {
         header: 'Description',
         width: 60,
-        getCell: ({ finding }) => getExportedDescription(finding),
+        getCell: ({ finding }) => getDisplayDescription(finding),
       },
       {
         header: 'Severity',
@@ -68,7 +72,7 @@ function createActionSheet(details: AuditDetails, currentDate: CalendarDate): Sh
     'Actions',
     [
       { header: 'ID', width: 6, getCell: ({ findingNumber }) => findingNumber },
-      { header: 'Description', width: 50, getCell: getExportedDescription },
+      { header: 'Description', width: 50, getCell: getDisplayDescription },
       { header: 'Area', width: 20, getCell: ({ siteArea }) => siteArea },
       { header: 'Required action', width: 50, getCell: ({ requiredAction }) => requiredAction },
       { header: 'Assignee', width: 20, getCell: ({ assigneeName }) => assigneeName },

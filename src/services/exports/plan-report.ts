@@ -33,11 +33,9 @@ export function getUnreducedPaths({ logoPath, details }: Report): FilePath[] {
 }
 
 function getSourceImages({ coverPhoto, findings }: Report): SourceImage[] {
-  const images = findings
-    .flatMap(({ photos }) => photos)
-    .map((photo) => ({ ...photo, path: getDisplayPath(photo) }));
-  // The cover is cropped, so it shows the photo without markup.
-  return coverPhoto ? [{ ...coverPhoto, path: coverPhoto.filePath }, ...images] : images;
+  return [...(coverPhoto ? [coverPhoto] : []), ...findings.flatMap(({ photos }) => photos)].map(
+    (photo) => ({ ...photo, path: getDisplayPath(photo) }),
+  );
 }
 
 async function estimateOverheadBytes(platform: Platform, report: Report): Promise<number> {

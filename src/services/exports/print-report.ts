@@ -46,7 +46,8 @@ function createBlockRenderers(
 
   const { coverPhoto } = report;
   return [
-    async () => renderOverview(report, coverPhoto && (await readPhotoUri(coverPhoto.filePath))),
+    async () =>
+      renderOverview(report, coverPhoto && (await readPhotoUri(getDisplayPath(coverPhoto)))),
     ...report.findings.map((reportFinding) => async () => {
       const imageUris = new Map<FilePath, Html>();
       for (const path of reportFinding.photos.map(getDisplayPath)) {

@@ -125,3 +125,28 @@ it('shows a long description in full', async () => {
 
   expect(await renderText({ findings: [buildFinding({ description })] })).toContain(description);
 });
+
+it.each([
+  ['content', { description: '', severityId: null, revision: 0, listedRevision: 1 }],
+  ['latest revision', { revision: 1, listedRevision: 2 }],
+])(
+  'does not promise the %s of an approved finding, which no request carries',
+  async (_name, overrides) => {
+    const findings = [buildFinding({ ...overrides, reviewState: 'approved' })];
+
+    expect(await renderText({ findings })).not.toMatch(/not received yet/i);
+  },
+);
+
+it('does not show the original of an annotated photo as the cover', async () => {
+  const device = await createDeviceWithImageDirectory();
+  const annotatedPath = 'documents/images/annotated.jpg';
+  const photo = buildPhoto({ ownerId: findingId, annotatedPath, width: 64, height: 48 });
+  device.fileSystem.writeFile(photo.filePath, await createTestImage());
+  device.fileSystem.writeFile(annotatedPath, await createTestImage());
+
+  await printDetails(device, buildAuditDetails({ findings: [finding], photos: [photo] }));
+
+  const originalBase64 = await device.fileSystem.readBase64(photo.filePath);
+  expect(device.printJobs[0]?.html.includes(originalBase64)).toBe(false);
+});

@@ -2,6 +2,7 @@ import { getFileName } from '../../../src/domain/file-path';
 import { maxHtmlBytes } from '../../../src/services/exports/print-report';
 import { buildAuditDetails, buildFinding, buildPhoto } from '../../support/builders';
 import { createDeviceWithImageDirectory, printDetails } from '../../support/print-details';
+import { createTestImage } from '../../support/test-images';
 
 /** Prints five findings, each with a photo that stays at 4 MB however small it is encoded. */
 async function printLargeReport() {
@@ -13,7 +14,7 @@ async function printLargeReport() {
   };
   const findings = [1, 2, 3, 4, 5].map((findingNumber) => buildFinding({ findingNumber }));
   const photos = findings.map(({ id }) => buildPhoto({ ownerId: id }));
-  for (const { filePath } of photos) device.fileSystem.writeFile(filePath, photoBytes);
+  for (const { filePath } of photos) device.fileSystem.writeFile(filePath, await createTestImage());
   const paths = await printDetails(device, buildAuditDetails({ findings, photos }));
   return { paths, documents: device.printJobs.map(({ html }) => html) };
 }
