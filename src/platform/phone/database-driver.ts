@@ -4,6 +4,8 @@ import { type FilePath, getFileName } from '../../domain/file-path';
 import type { Database, DatabaseDriver, SqlRow } from '../database';
 import { getParentUri, resolveAbsolutePath, resolveFileUri } from './file-uri';
 
+const busyTimeoutMs = 5000;
+
 async function openDatabase(path: FilePath): Promise<Database> {
   // Both native modules parse the joined directory and name as a URI. The default connection cache
   // would share one connection, and its open transaction, between callers.
@@ -12,6 +14,8 @@ async function openDatabase(path: FilePath): Promise<Database> {
     { useNewConnection: true },
     getParentUri(resolveFileUri(path)),
   );
+  // A recreated Android activity opens a second connection while the first can still be writing.
+  await connection.execAsync(`PRAGMA busy_timeout = ${busyTimeoutMs}`);
 
   return {
     // An array binds by parameter index, whatever the placeholder style.

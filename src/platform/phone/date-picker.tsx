@@ -1,8 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
+import { formatDate } from '../../domain/format-date';
 import type { DatePickerProps } from '../device';
 
 /** Uses local noon, because a daylight saving transition can skip midnight. */
@@ -14,21 +15,46 @@ function formatCalendarDate(date: Date): string {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
+/**
+ * `onSelect` waits for a confirmation, because `UIDatePicker` also reports a value change from its
+ * month and year wheels, and reports none for a tap on the day that is already selected.
+ */
 function InlineDatePicker({
   value,
   colorScheme,
   accentColor,
   onSelect,
 }: DatePickerProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState(value);
+
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      value={parseCalendarDate(value)}
-      themeVariant={colorScheme}
-      accentColor={accentColor}
-      onValueChange={(_event, date) => onSelect(formatCalendarDate(date))}
-    />
+    <View style={styles.container}>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        value={parseCalendarDate(selectedDate)}
+        themeVariant={colorScheme}
+        accentColor={accentColor}
+        onValueChange={(_event, date) => setSelectedDate(formatCalendarDate(date))}
+        style={styles.calendar}
+      />
+      <Pressable
+        role="button"
+        onPress={() => onSelect(selectedDate)}
+        style={({ pressed }) => [
+          styles.button,
+          { backgroundColor: accentColor },
+          pressed && styles.pressed,
+        ]}
+      >
+        <Text
+          maxFontSizeMultiplier={2}
+          style={[styles.label, { color: colorScheme === 'dark' ? 'black' : 'white' }]}
+        >
+          Use {formatDate(selectedDate, 'long')}
+        </Text>
+      </Pressable>
+    </View>
   );
 }
 
@@ -58,3 +84,11 @@ export function DatePicker(props: DatePickerProps): ReactElement {
     <InlineDatePicker {...props} />
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: 8 },
+  calendar: { alignSelf: 'center' },
+  button: { minHeight: 56, justifyContent: 'center', padding: 8, borderRadius: 14 },
+  pressed: { opacity: 0.65 },
+  label: { fontSize: 17, fontWeight: '600', textAlign: 'center' },
+});

@@ -4,7 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { databaseDriver } from '../../../src/platform/phone/database-driver';
 
-const mockConnection = { getAllAsync: jest.fn(), runAsync: jest.fn() };
+const mockConnection = { execAsync: jest.fn(), getAllAsync: jest.fn(), runAsync: jest.fn() };
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(async () => mockConnection) }));
 
 it('opens an unshared connection at an encoded URI', async () => {
@@ -15,6 +15,12 @@ it('opens an unshared connection at an encoded URI', async () => {
     { useNewConnection: true },
     `${cacheUri}/restore%20%231`,
   );
+});
+
+it('sets a busy timeout on a new connection', async () => {
+  await databaseDriver.openDatabase('documents/a.db');
+
+  expect(mockConnection.execAsync).toHaveBeenCalledWith('PRAGMA busy_timeout = 5000');
 });
 
 it('binds parameters as one positional array', async () => {

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { DatePickerProps } from '../../../src/platform/device';
 import { DatePicker } from '../../../src/platform/phone/date-picker';
@@ -37,15 +37,52 @@ describe.each([
 
     expect(nativeCall.mock.lastCall[0].value).toEqual(new Date(2027, 2, 15, 12));
   });
+});
 
-  it('reports the local calendar date of the selection', () => {
+describe('the iOS calendar', () => {
+  beforeEach(() => setPlatform('ios'));
+
+  function changeNativeValue(date: Date) {
+    act(() => NativePicker.mock.lastCall[0].onValueChange({}, date));
+  }
+
+  it('reports no date when only the month changes', () => {
     const props = buildProps();
     render(<DatePicker {...props} />);
 
-    nativeCall.mock.lastCall[0].onValueChange({}, new Date(2027, 3, 1, 23, 59));
+    changeNativeValue(new Date(2027, 3, 15, 12));
+
+    expect(props.onSelect).not.toHaveBeenCalled();
+  });
+
+  it('reports the local calendar date after confirmation', () => {
+    const props = buildProps();
+    render(<DatePicker {...props} />);
+
+    changeNativeValue(new Date(2027, 3, 1, 23, 59));
+    fireEvent.press(screen.getByRole('button', { name: /^Use .*April/ }));
 
     expect(props.onSelect).toHaveBeenCalledWith('2027-04-01');
   });
+
+  it('confirms the initial date without a value change', () => {
+    const props = buildProps();
+    render(<DatePicker {...props} />);
+
+    fireEvent.press(screen.getByRole('button'));
+
+    expect(props.onSelect).toHaveBeenCalledWith('2027-03-15');
+  });
+});
+
+it('reports the local calendar date that the Android dialog returns', () => {
+  setPlatform('android');
+  const props = buildProps();
+  render(<DatePicker {...props} />);
+
+  DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(2027, 3, 1, 23, 59));
+
+  expect(props.onSelect).toHaveBeenCalledWith('2027-04-01');
 });
 
 it('does not reopen the Android dialog when its callbacks change', () => {
