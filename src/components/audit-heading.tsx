@@ -8,6 +8,7 @@ import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Row, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
+import { isolateDirection } from '../ui/text-direction';
 import { sizes, spacing } from '../ui/tokens';
 
 interface AuditHeadingProps {
@@ -27,7 +28,7 @@ export function AuditHeading({ details, onEdit }: AuditHeadingProps): ReactEleme
         <Row flex={1} gap="xs" style={styles.location}>
           <Icon name="map-pin" size={16} color="secondary" />
           <Text variant="bodySmall" color="secondary">
-            {joinDetails([profile.location.name, formatDate(audit.auditDate)])}
+            {joinDetails([isolateDirection(profile.location.name), formatDate(audit.auditDate)])}
           </Text>
         </Row>
         {onEdit && (

@@ -10,6 +10,7 @@ import { Icon } from '../ui/icon';
 import { PressableRow } from '../ui/pressable-row';
 import { Row, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
+import { isolateDirection } from '../ui/text-direction';
 import { spacing } from '../ui/tokens';
 import { DueLabel } from './due-label';
 import { AuditStatusChip } from './status-chip';
@@ -48,11 +49,11 @@ export function AuditRow({ audit }: { audit: AuditListRow }): ReactElement {
             {audit.lockedByPin && <Icon name="lock" size={17} color="secondary" />}
           </Row>
           <Text variant="bodySmall" color="secondary" numberOfLines={2}>
-            {joinDetails([audit.locationName, dateLabel])}
+            {joinDetails([isolateDirection(audit.locationName), dateLabel])}
           </Text>
           <Row wrap style={{ marginTop: spacing.sm, rowGap: spacing.xs }}>
             <AuditStatusChip audit={audit} />
-            <Text variant="caption" color="secondary">
+            <Text variant="captionStrong" color="secondary">
               {formatProgress(audit)}
             </Text>
             {audit.nextDueDate !== null && <DueLabel dueDate={audit.nextDueDate} />}

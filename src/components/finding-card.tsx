@@ -1,17 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { AuditDetails } from '../domain/audit-data';
-import { getSeverityLevel } from '../domain/finding-state';
+import { getDisplayDescription, getSeverityLevel } from '../domain/finding-state';
 import { getOwnedPhotos } from '../domain/owned-photos';
 import type { Finding } from '../domain/records/finding';
 import { toInlineLabel } from '../domain/text';
 import { Card } from '../ui/card';
-import { Chip } from '../ui/chip';
 import { Divider } from '../ui/group';
+import { Icon } from '../ui/icon';
 import { Row, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
-import { fontFamilies } from '../ui/tokens';
-import { FindingFacts } from './finding-facts';
+import { fontFamilies, spacing } from '../ui/tokens';
+import { FindingFacts, repeatChip } from './finding-facts';
 import { PhotoPreview } from './photos/photo-preview';
 
 interface FindingCardProps {
@@ -22,24 +22,39 @@ interface FindingCardProps {
 }
 
 /** The optional fields of a finding that have a value. */
-export function FindingFields({ finding }: { finding: Finding }): ReactElement | null {
+function FindingFields({ finding }: { finding: Finding }): ReactElement {
   const fields = [
-    { label: 'Required action', value: finding.requiredAction, width: '100%' as const },
-    { label: 'Area', value: finding.siteArea },
-    { label: 'Assignee', value: finding.assigneeName },
+    { label: 'Area', icon: 'map-pin' as const, value: finding.siteArea },
+    { label: 'Assignee', icon: 'user' as const, value: finding.assigneeName },
   ].filter(({ value }) => value !== '');
-  if (fields.length === 0) return null;
   return (
-    <Row wrap align="flex-start">
-      {fields.map(({ label, value, width }) => (
-        <Stack key={label} gap="none" accessible style={{ flexGrow: 1, maxWidth: '100%', width }}>
-          <Text variant="caption" color="secondary">
-            {label}
-          </Text>
-          <Text variant="bodySmall">{value}</Text>
-        </Stack>
-      ))}
-    </Row>
+    <>
+      {finding.requiredAction !== '' && (
+        <Text variant="bodySmall">
+          <Text variant="label">Required action: </Text>
+          {finding.requiredAction}
+        </Text>
+      )}
+      {fields.length > 0 && (
+        <Row wrap style={{ columnGap: spacing.lg }}>
+          {fields.map(({ label, icon, value }) => (
+            <Row
+              key={label}
+              gap="xs"
+              accessible
+              role="group"
+              aria-label={`${label}: ${value}`}
+              style={{ flexShrink: 1 }}
+            >
+              <Icon name={icon} size={16} color="secondary" />
+              <Text variant="bodySmall" color="secondary">
+                {value}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -54,13 +69,13 @@ export function FindingCard({ details, finding, children }: FindingCardProps): R
       <Stack padding="lg" gap="sm">
         <Text>
           <Text style={{ fontFamily: fontFamilies.bold }}>{finding.findingNumber}. </Text>
-          {finding.description || 'Not received yet'}
+          {getDisplayDescription(finding)}
         </Text>
-        <FindingFacts finding={finding} level={getSeverityLevel(finding, details.severities)}>
-          {finding.previousFindingId !== null && (
-            <Chip label="Repeat" icon="repeat" tone="warning" />
-          )}
-        </FindingFacts>
+        <FindingFacts
+          finding={finding}
+          level={getSeverityLevel(finding, details.severities)}
+          chips={[finding.previousFindingId !== null && repeatChip]}
+        />
         <FindingFields finding={finding} />
       </Stack>
       {!!children && (

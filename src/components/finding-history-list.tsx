@@ -10,6 +10,7 @@ import { useCurrentDate } from '../hooks/use-current-date';
 import { Group } from '../ui/group';
 import { SectionHeader } from '../ui/section-header';
 import { Text } from '../ui/text';
+import { isolateDirection } from '../ui/text-direction';
 import { PhotoStrip } from './photos/photo-preview';
 import { TimelineItem, type TimelineItemProps } from './timeline-item';
 
@@ -50,7 +51,7 @@ function HistoryItem({
           timestamp: entry.response.respondedAt,
         };
   const caption = joinDetails([
-    authorName,
+    isolateDirection(authorName),
     formatRelativeDateTime(timestamp, currentDate),
     roundNumber > 0 && `Round ${roundNumber}`,
   ]);

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import type { FilePath } from '../domain/file-path';
 import { findingStateLabels, getFindingState, isOpen } from '../domain/finding-state';
 import { formatDueDate } from '../domain/format-date';
 import type { Finding } from '../domain/records/finding';
 import { useCurrentDate } from '../hooks/use-current-date';
+import { CheckboxMark } from '../ui/checkbox-mark';
 import { PressableRow } from '../ui/pressable-row';
 import { Row, Stack } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -18,15 +19,13 @@ interface FindingRowProps extends FindingFactsProps {
   photoCount: number;
   /** A line below the description, such as the audit's title in a list across audits. */
   caption?: string;
-  /** Must not be pressable. */
-  trailing?: ReactNode;
   /** When defined, the row is a checkbox. */
   isChecked?: boolean;
   onPress?: () => void;
 }
 
 export function FindingRow(props: FindingRowProps): ReactElement {
-  const { finding, level, thumbnailPath, photoCount, caption, trailing, isChecked } = props;
+  const { finding, level, thumbnailPath, photoCount, caption, isChecked, chips = [] } = props;
   const currentDate = useCurrentDate();
   const label = [
     `${finding.findingNumber}. ${finding.description}`,
@@ -34,6 +33,7 @@ export function FindingRow(props: FindingRowProps): ReactElement {
     level.name,
     findingStateLabels[getFindingState(finding)],
     isOpen(finding) && finding.dueDate && formatDueDate(finding.dueDate, currentDate),
+    ...chips.map((chip) => chip && chip.label),
   ]
     .filter(Boolean)
     .join(', ');
@@ -52,16 +52,14 @@ export function FindingRow(props: FindingRowProps): ReactElement {
             {finding.description}
           </Text>
           {!!caption && (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
+            <Text variant="caption" color="secondary" numberOfLines={2}>
               {caption}
             </Text>
           )}
-          <FindingFacts finding={finding} level={level}>
-            {props.children}
-          </FindingFacts>
+          <FindingFacts finding={finding} level={level} chips={chips} />
         </Stack>
       </Row>
-      {trailing}
+      {isChecked !== undefined && <CheckboxMark isChecked={isChecked} />}
     </PressableRow>
   );
 }

@@ -29,9 +29,12 @@ function getButtonColors(
   theme: Theme,
   variant: ButtonVariant,
   isDisabled: boolean,
-): { fill: string; content: ColorRole } {
+): { fill: string; content: ColorRole; outline?: string } {
   if (variant === 'plain')
     return { fill: 'transparent', content: isDisabled ? 'secondary' : 'accent' };
+  // In the dark theme a neutral fill looks as pressable as a tonal one, so only an outline remains.
+  if (isDisabled && theme.scheme === 'dark')
+    return { fill: 'transparent', content: 'secondary', outline: theme.colors.divider };
   if (isDisabled) return { fill: theme.tones.neutral.fill, content: 'neutral' };
   if (variant === 'filled') return { fill: theme.colors.accent, content: 'onAccent' };
   const tone = variant === 'tonal' ? 'info' : variant;
@@ -50,7 +53,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const { fill, content } = getButtonColors(theme, variant, isDisabled);
+  const { fill, content, outline } = getButtonColors(theme, variant, isDisabled);
   const isCompact = size === 'compact';
   return (
     <Touchable
@@ -62,7 +65,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         variant === 'plain' && styles.plain,
-        { backgroundColor: fill },
+        { backgroundColor: fill, boxShadow: outline && `inset 0 0 0 1.5px ${outline}` },
         style,
       ]}
     >

@@ -7,7 +7,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { radii, spacing, type Tone } from './tokens';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   icon?: IconName;
   tone?: Tone;

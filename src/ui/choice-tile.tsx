@@ -17,12 +17,11 @@ interface ChoiceTileProps {
   icon?: IconName;
   /** Shown before the label on the same line, such as a `LevelIndicator`. */
   leading?: ReactNode;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Width of a tall tile at fontScale 1. It scales with the text, so that large text stacks tiles. */
-const TALL_TILE_WIDTH = 136;
+const tallTileWidth = 136;
 
 /** One radio option of a `ChoiceGroup`. */
 export function ChoiceTile({
@@ -32,7 +31,6 @@ export function ChoiceTile({
   description,
   icon,
   leading,
-  isDisabled,
   style,
 }: ChoiceTileProps): ReactElement {
   const styles = useStyles();
@@ -44,10 +42,9 @@ export function ChoiceTile({
       label={label}
       accessibilityHint={description}
       onPress={onPress}
-      isDisabled={isDisabled}
       style={[
         styles.tile,
-        icon && [styles.tall, { flexBasis: TALL_TILE_WIDTH * fontScale }],
+        icon && [styles.tall, { flexBasis: tallTileWidth * fontScale }],
         isSelected && styles.selected,
         style,
       ]}

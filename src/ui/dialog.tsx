@@ -62,6 +62,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 400,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -5,14 +5,14 @@ import { radii, shadows, spacing } from './tokens';
 
 /** Pass it as `floatingButton` of `Screen`, and set `hasFloatingButton` on the `List`. */
 export function FloatingButton({
-  icon = 'plus',
-  ...buttonProps
-}: Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'isLoading'>): ReactElement {
-  return <Button {...buttonProps} icon={icon} style={styles.button} />;
+  label,
+  onPress,
+}: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
+  return <Button label={label} icon="plus" onPress={onPress} style={styles.button} />;
 }
 
 /** Bottom padding that lets the last row scroll clear of a floating button. */
-export const FLOATING_BUTTON_CLEARANCE = 104;
+export const floatingButtonClearance = 104;
 
 const styles = StyleSheet.create({
   button: {

@@ -13,12 +13,10 @@ import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
 import BuildingIcon from 'lucide-react-native/icons/building-2';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import ChartIcon from 'lucide-react-native/icons/chart-column';
 import CheckIcon from 'lucide-react-native/icons/check';
-import CheckCheckIcon from 'lucide-react-native/icons/check-check';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
@@ -28,23 +26,16 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CircleDashedIcon from 'lucide-react-native/icons/circle-dashed';
 import CircleDotIcon from 'lucide-react-native/icons/circle-dot';
-import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import ClipboardListIcon from 'lucide-react-native/icons/clipboard-list';
 import ClockIcon from 'lucide-react-native/icons/clock';
-import CopyIcon from 'lucide-react-native/icons/copy';
 import DownloadIcon from 'lucide-react-native/icons/download';
-import EraserIcon from 'lucide-react-native/icons/eraser';
-import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import EyeIcon from 'lucide-react-native/icons/eye';
-import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import FileArchiveIcon from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
-import FilterIcon from 'lucide-react-native/icons/list-filter';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
-import HardDriveIcon from 'lucide-react-native/icons/hard-drive';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -54,13 +45,9 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import InfoIcon from 'lucide-react-native/icons/info';
 import KeyIcon from 'lucide-react-native/icons/key-round';
 import ListChecksIcon from 'lucide-react-native/icons/list-checks';
-import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
 import LockIcon from 'lucide-react-native/icons/lock';
 import MailIcon from 'lucide-react-native/icons/mail';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import MessageIcon from 'lucide-react-native/icons/message-square';
-import MinusIcon from 'lucide-react-native/icons/minus';
-import MoonIcon from 'lucide-react-native/icons/moon';
 import MoreIcon from 'lucide-react-native/icons/ellipsis';
 import PenIcon from 'lucide-react-native/icons/pen-line';
 import PencilIcon from 'lucide-react-native/icons/pencil';
@@ -74,26 +61,18 @@ import SearchXIcon from 'lucide-react-native/icons/search-x';
 import SendIcon from 'lucide-react-native/icons/send';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShareIcon from 'lucide-react-native/icons/share';
-import ShieldIcon from 'lucide-react-native/icons/shield';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import SquareIcon from 'lucide-react-native/icons/square';
-import SunIcon from 'lucide-react-native/icons/sun';
-import SunMoonIcon from 'lucide-react-native/icons/sun-moon';
 import TagIcon from 'lucide-react-native/icons/tag';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import TypeIcon from 'lucide-react-native/icons/type';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import UnlockIcon from 'lucide-react-native/icons/lock-open';
-import UploadIcon from 'lucide-react-native/icons/upload';
 import UserIcon from 'lucide-react-native/icons/user';
-import UserPlusIcon from 'lucide-react-native/icons/user-plus';
-import UsersIcon from 'lucide-react-native/icons/users';
-import WrenchIcon from 'lucide-react-native/icons/wrench';
 import XIcon from 'lucide-react-native/icons/x';
-import ZoomIcon from 'lucide-react-native/icons/zoom-in';
 
 export const icons = {
   archive: ArchiveIcon,
@@ -110,12 +89,10 @@ export const icons = {
   briefcase: BriefcaseIcon,
   building: BuildingIcon,
   calendar: CalendarIcon,
-  'calendar-check': CalendarCheckIcon,
   'calendar-clock': CalendarClockIcon,
   camera: CameraIcon,
   chart: ChartIcon,
   check: CheckIcon,
-  'check-check': CheckCheckIcon,
   'chevron-down': ChevronDownIcon,
   'chevron-left': ChevronLeftIcon,
   'chevron-right': ChevronRightIcon,
@@ -125,23 +102,16 @@ export const icons = {
   'circle-check': CircleCheckIcon,
   'circle-dashed': CircleDashedIcon,
   'circle-dot': CircleDotIcon,
-  'circle-x': CircleXIcon,
   'clipboard-check': ClipboardCheckIcon,
   'clipboard-list': ClipboardListIcon,
   clock: ClockIcon,
-  copy: CopyIcon,
   download: DownloadIcon,
-  eraser: EraserIcon,
-  'external-link': ExternalLinkIcon,
   eye: EyeIcon,
-  'eye-off': EyeOffIcon,
   'file-archive': FileArchiveIcon,
   'file-spreadsheet': FileSpreadsheetIcon,
   'file-text': FileTextIcon,
-  filter: FilterIcon,
   flag: FlagIcon,
   gauge: GaugeIcon,
-  'hard-drive': HardDriveIcon,
   history: HistoryIcon,
   hourglass: HourglassIcon,
   image: ImageIcon,
@@ -151,13 +121,9 @@ export const icons = {
   info: InfoIcon,
   key: KeyIcon,
   'list-checks': ListChecksIcon,
-  'list-ordered': ListOrderedIcon,
   lock: LockIcon,
   mail: MailIcon,
   'map-pin': MapPinIcon,
-  message: MessageIcon,
-  minus: MinusIcon,
-  moon: MoonIcon,
   more: MoreIcon,
   pen: PenIcon,
   pencil: PencilIcon,
@@ -171,26 +137,18 @@ export const icons = {
   send: SendIcon,
   settings: SettingsIcon,
   share: ShareIcon,
-  shield: ShieldIcon,
   'shield-check': ShieldCheckIcon,
   signature: SignatureIcon,
   smartphone: SmartphoneIcon,
   square: SquareIcon,
-  sun: SunIcon,
-  'sun-moon': SunMoonIcon,
   tag: TagIcon,
   trash: TrashIcon,
   'triangle-alert': TriangleAlertIcon,
   type: TypeIcon,
   undo: UndoIcon,
   unlock: UnlockIcon,
-  upload: UploadIcon,
   user: UserIcon,
-  'user-plus': UserPlusIcon,
-  users: UsersIcon,
-  wrench: WrenchIcon,
   x: XIcon,
-  zoom: ZoomIcon,
 };
 
 export type IconName = keyof typeof icons;

@@ -22,14 +22,14 @@ const badgeGlyphs = {
   search: 'M139 124a8 8 0 1 1-16 0a8 8 0 1 1 16 0M138 131l7 7',
 };
 
-const PAGE =
+const pagePath =
   'M56 24h68a12 12 0 0 1 12 12v94a12 12 0 0 1-12 12h-68a12 12 0 0 1-12-12v-94a12 12 0 0 1 12-12z';
-const PANEL =
+const panelPath =
   'M46 36h88a12 12 0 0 1 12 12v78a12 12 0 0 1-12 12h-88a12 12 0 0 1-12-12v-78a12 12 0 0 1 12-12z';
 
 const drawings = {
   clipboard: {
-    body: PAGE,
+    body: pagePath,
     details: 'M59 55l5 5l10-11M59 81l5 5l10-11M59 107l5 5l10-11',
     placeholders: 'M85 56h34M85 82h34M85 108h34',
     badge: 'warning',
@@ -41,19 +41,19 @@ const drawings = {
     badge: 'arrow',
   },
   search: {
-    body: PAGE,
+    body: pagePath,
     details: 'M62 50h32',
     placeholders: 'M62 72h56M62 92h56M62 112h32',
     badge: 'search',
   },
   calendar: {
-    body: PANEL,
+    body: panelPath,
     details: 'M35 64h110M62 26v20M118 26v20',
     placeholders: 'M55 86h10M85 86h10M115 86h10M55 112h10M85 112h10',
     badge: 'check',
   },
   chart: {
-    body: PANEL,
+    body: panelPath,
     details: 'M54 88l22-20l18 12l30-24',
     placeholders: 'M56 120v-12M76 120v-28M96 120v-18M116 120v-34',
     badge: 'plus',
@@ -65,19 +65,13 @@ const drawings = {
     badge: 'plus',
   },
   contact: {
-    body: PANEL,
+    body: panelPath,
     details: 'M79 74a11 11 0 1 1-22 0a11 11 0 1 1 22 0M50 114c0-24 36-24 36 0',
     placeholders: 'M102 70h26M102 88h26',
     badge: 'plus',
   },
-  archive: {
-    body: 'M40 38h100a8 8 0 0 1 8 8v20h-8v60a12 12 0 0 1-12 12h-76a12 12 0 0 1-12-12v-60h-8v-20a8 8 0 0 1 8-8z',
-    details: 'M40 66h100M76 88h28',
-    placeholders: 'M58 116h36',
-    badge: 'arrow',
-  },
   error: {
-    body: PAGE,
+    body: pagePath,
     details: 'M77 50l26 26M103 50l-26 26',
     placeholders: 'M62 98h50M62 116h34',
     badge: 'warning',

@@ -10,8 +10,8 @@ interface LevelIndicatorProps {
   levelCount: number;
 }
 
-const MIN_BAR_HEIGHT = 6;
-const MAX_BAR_HEIGHT = 15;
+const minBarHeight = 6;
+const maxBarHeight = 15;
 
 export function getLevelColor(theme: Theme, level: number, levelCount: number): string {
   if (level >= levelCount) return theme.severity.highest;
@@ -22,7 +22,7 @@ export function getLevelColor(theme: Theme, level: number, levelCount: number): 
 export function LevelIndicator({ level, levelCount }: LevelIndicatorProps): ReactElement {
   const theme = useTheme();
   const color = getLevelColor(theme, level, levelCount);
-  const heightStep = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(levelCount - 1, 1);
+  const heightStep = (maxBarHeight - minBarHeight) / Math.max(levelCount - 1, 1);
   return (
     <View aria-hidden style={styles.bars}>
       {Array.from({ length: levelCount }, (_, index) => (
@@ -30,7 +30,7 @@ export function LevelIndicator({ level, levelCount }: LevelIndicatorProps): Reac
           key={index}
           style={[
             styles.bar,
-            { height: MIN_BAR_HEIGHT + index * heightStep },
+            { height: minBarHeight + index * heightStep },
             index < level
               ? { backgroundColor: color }
               : { backgroundColor: theme.colors.controlBorder, opacity: 0.3 },

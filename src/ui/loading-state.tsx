@@ -4,20 +4,19 @@ import { Stack } from './stack';
 import { useTheme } from './theme';
 
 /** Loads that finish within this delay show no spinner, which avoids a flicker. */
-const SPINNER_DELAY_MS = 300;
+const spinnerDelayMs = 300;
 
-/** `label` is the accessible name of the spinner. */
-export function LoadingState({ label = 'Loading' }: { label?: string }): ReactElement {
+export function LoadingState(): ReactElement {
   const { colors } = useTheme();
   const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
   useEffect(() => {
-    const timeout = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
+    const timeout = setTimeout(() => setIsSpinnerVisible(true), spinnerDelayMs);
     return () => clearTimeout(timeout);
   }, []);
   return (
     <Stack align="center" justify="center" style={styles.container}>
       {isSpinnerVisible && (
-        <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
+        <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
       )}
     </Stack>
   );

@@ -10,11 +10,11 @@ interface ProgressBarProps {
   value: number;
   /** Defaults to 1. */
   max?: number;
-  /** Draws one segment per unit of `max`, unless `max` exceeds MAX_SEGMENT_COUNT. */
+  /** Draws one segment per unit of `max`, unless `max` exceeds maxSegmentCount. */
   isSegmented?: boolean;
 }
 
-const MAX_SEGMENT_COUNT = 20;
+const maxSegmentCount = 20;
 
 export function ProgressBar({
   label,
@@ -24,7 +24,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const percent = max > 0 ? Math.round(Math.min(Math.max(value / max, 0), 1) * 100) : 0;
-  const hasSegments = isSegmented && max >= 1 && max <= MAX_SEGMENT_COUNT;
+  const hasSegments = isSegmented && max >= 1 && max <= maxSegmentCount;
   return (
     <View
       accessible
@@ -48,10 +48,10 @@ export function ProgressBar({
   );
 }
 
-const BAR_HEIGHT = 6;
+const barHeight = 6;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', gap: 3 },
-  track: { flex: 1, height: BAR_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.divider },
-  fill: { height: BAR_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.accent },
+  track: { flex: 1, height: barHeight, borderRadius: radii.pill, backgroundColor: colors.divider },
+  fill: { height: barHeight, borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { IconButton } from './icon-button';
@@ -33,9 +33,10 @@ export function CompactHeader({
   onClose,
   actions,
 }: ScreenHeaderProps): ReactElement {
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
-    <Row gap="xs" style={styles.header}>
-      <Row gap="none" style={styles.side}>
+    <Row gap="xs" justify="space-between" style={styles.header}>
+      <Row gap="none" style={[styles.leading, { width: actionsWidth }]}>
         {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
         {onClose && <IconButton icon="x" label="Close" onPress={onClose} />}
       </Row>
@@ -50,7 +51,12 @@ export function CompactHeader({
           {title}
         </Text>
       )}
-      <Row gap="none" justify="flex-end" style={styles.side}>
+      <Row
+        gap="none"
+        justify="flex-end"
+        style={styles.actions}
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+      >
         {actions}
       </Row>
     </Row>
@@ -77,5 +83,7 @@ const styles = StyleSheet.create({
   tintedButton: { flexShrink: 1, marginRight: spacing.md, borderRadius: radii.pill },
   header: { minHeight: sizes.primaryTouchTarget, paddingHorizontal: spacing.xs },
   largeHeader: { paddingLeft: spacing.lg },
-  side: { flexGrow: 1, maxWidth: '50%', minWidth: sizes.touchTarget },
+  // As wide as the actions, which centers the title. It shrinks before a long title wraps.
+  leading: { flexShrink: 1000, minWidth: sizes.touchTarget },
+  actions: { maxWidth: '55%', minWidth: sizes.touchTarget },
 });

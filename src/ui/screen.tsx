@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
+import { floatingButtonClearance } from './floating-button';
 import { CompactHeader, LargeHeader, type ScreenHeaderProps } from './screen-header';
 import { createThemedStyles, useTheme } from './theme';
 import { sizes, spacing } from './tokens';
@@ -22,10 +21,6 @@ interface ScreenProps extends ScreenHeaderProps {
   bottomBar?: ReactNode;
   /** A `FloatingButton`. */
   floatingButton?: ReactNode;
-  /** The scroll view of the scroll layout. */
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
-  /** Set it to false while a child handles a drag gesture. */
-  isScrollEnabled?: boolean;
   children?: ReactNode;
 }
 
@@ -34,8 +29,6 @@ export function Screen({
   isTab = false,
   bottomBar,
   floatingButton,
-  scrollRef,
-  isScrollEnabled = true,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -79,8 +72,6 @@ export function Screen({
           {hasHeader && <Header {...headerProps} />}
           {isScrolling ? (
             <KeyboardAwareScrollView
-              ref={scrollRef}
-              scrollEnabled={isScrollEnabled}
               bottomOffset={(bottomBar ? bottomBarHeight : 0) + spacing.xxl}
               keyboardShouldPersistTaps="handled"
               style={styles.fill}
@@ -88,7 +79,7 @@ export function Screen({
                 styles.scrollContent,
                 {
                   paddingBottom:
-                    contentInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.xl),
+                    contentInset + (floatingButton ? floatingButtonClearance : spacing.xl),
                 },
               ]}
             >

@@ -3,18 +3,17 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Row } from './stack';
 import { Text } from './text';
-import { spacing, type ColorRole } from './tokens';
+import { spacing } from './tokens';
 
 interface SectionHeaderProps {
   title: string;
-  color?: ColorRole;
   action?: Omit<ButtonProps, 'variant' | 'size' | 'style'>;
 }
 
-export function SectionHeader({ title, color, action }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
-    <Row wrap justify="space-between" style={styles.header}>
-      <Text variant="heading" color={color} isHeading>
+    <Row wrap justify="space-between" style={action ? styles.withAction : styles.withoutAction}>
+      <Text variant="heading" isHeading>
         {title}
       </Text>
       {action && <Button {...action} variant="plain" size="compact" style={styles.action} />}
@@ -23,7 +22,9 @@ export function SectionHeader({ title, color, action }: SectionHeaderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: spacing.xxl },
+  // The margins adjust the parent's gap, so that the title is nearer its own group.
+  withAction: { marginBottom: -spacing.md, rowGap: 0 },
+  withoutAction: { marginTop: spacing.md, marginBottom: -spacing.xs },
   // Cancels the button's padding so that its label aligns with the content edge.
   action: { marginRight: -spacing.sm },
 });

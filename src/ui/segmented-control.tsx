@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const THUMB_INSET = 3;
+const thumbInset = 3;
 
 const useStyles = createThemedStyles(({ scheme, colors, tones }) => ({
   track: {
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ scheme, colors, tones }) => ({
     borderRadius: radii.button,
     backgroundColor: tones.neutral.fill,
   },
-  segment: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: THUMB_INSET },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: thumbInset },
   thumb: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ scheme, colors, tones }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.xs,
-    borderRadius: radii.button - THUMB_INSET,
+    borderRadius: radii.button - thumbInset,
     borderWidth: 1,
     borderColor: 'transparent',
   },

@@ -19,7 +19,7 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-const SLIDE_DURATION_MS = 200;
+const slideDurationMs = 200;
 
 /** A bottom sheet. Render it through `showOverlay`. */
 export function Sheet({
@@ -33,12 +33,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isFixed = layout === 'fixed';
   return (
-    <View style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+    <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
-        entering={SlideInDown.duration(SLIDE_DURATION_MS)}
+        entering={SlideInDown.duration(slideDurationMs)}
         style={[styles.sheet, isFixed && styles.fill, { paddingBottom: insets.bottom }]}
       >
         <Row justify="space-between" style={styles.header}>

@@ -6,7 +6,7 @@ import { ListRow } from './list-row';
 import { createThemedStyles } from './theme';
 import { radii, spacing } from './tokens';
 
-export interface ToggleRowProps {
+interface SwitchRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -16,7 +16,7 @@ export interface ToggleRowProps {
 }
 
 /** The whole row is the switch, because a native switch is smaller than the minimum touch target. */
-export function SwitchRow({ value, onValueChange, ...rowProps }: ToggleRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
     <ListRow

@@ -10,10 +10,10 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 /** The fraction of maxLength from which the remaining character count is shown. */
-const COUNTER_THRESHOLD = 0.9;
+const counterThreshold = 0.9;
 
 function formatRemainingCount(length: number, maxLength: number | undefined): string | null {
-  if (maxLength === undefined || length < maxLength * COUNTER_THRESHOLD) return null;
+  if (maxLength === undefined || length < maxLength * counterThreshold) return null;
   const remainingCount = Math.max(maxLength - length, 0);
   return remainingCount === 1 ? '1 character left' : `${remainingCount} characters left`;
 }

@@ -21,10 +21,10 @@ interface ToastController {
   showToast: (message: string, icon?: IconName) => void;
 }
 
-const TOAST_DURATION_MS = 3000;
+const toastDurationMs = 3000;
 
 /** Keeps the toast above a bottom bar or tab bar. */
-const TOAST_BOTTOM_OFFSET = 140;
+const toastBottomOffset = 140;
 
 const ToastContext = createContext<ToastController | null>(null);
 
@@ -41,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (toast === null) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const timeout = setTimeout(() => setToast(null), toastDurationMs);
     return () => clearTimeout(timeout);
   }, [toast]);
 
@@ -49,7 +49,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={controller}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
+        <View style={[styles.container, { bottom: insets.bottom + toastBottomOffset }]}>
           <Row accessible role="status" style={styles.toast}>
             <Icon name={toast.icon} size={20} color="inverse" />
             <Text variant="label" color="inverse">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { describeImport } from '../../domain/exchange/describe-import';
 import type { ImportSummary } from '../../domain/exchange/import-summary';
-import { joinDetails, type FindingLabels } from '../../domain/text';
+import type { FindingLabels } from '../../domain/text';
 import { Banner } from '../../ui/banner';
 import { ButtonRow } from '../../ui/button-row';
 import { Dialog } from '../../ui/dialog';
@@ -26,10 +26,11 @@ export function ImportSummaryDialog({
     <Dialog
       title={title}
       tone="success"
-      message={joinDetails([
-        summary.auditTitle,
-        summary.senderName && `From ${summary.senderName}`,
-      ])}
+      message={
+        summary.senderName
+          ? `${summary.auditTitle}\nFrom ${summary.senderName}`
+          : summary.auditTitle
+      }
       actions={
         <ButtonRow
           secondary={{ label: 'Later', onPress: () => onClose(false) }}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { FindingListItem } from '../../domain/finding-list-item';
 import { joinDetails } from '../../domain/text';
 import { useOpenAudit } from '../../hooks/use-open-audit';
-import { Chip } from '../../ui/chip';
 import { FindingRow } from '../finding-row';
 
 interface FindingListRowProps {
@@ -24,8 +23,7 @@ export function FindingListRow({ item, showsLocation = true }: FindingListRowPro
       photoCount={photoCount}
       caption={joinDetails([showsLocation && locationName, audit.title])}
       onPress={() => openAudit(audit, finding.id)}
-    >
-      {audit.origin === 'received' && <Chip label="Received" icon="inbox" />}
-    </FindingRow>
+      chips={[audit.origin === 'received' && { label: 'Received', icon: 'inbox' }]}
+    />
   );
 }

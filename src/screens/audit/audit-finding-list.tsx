@@ -1,14 +1,13 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { awaitingReviewChip, repeatChip } from '../../components/finding-facts';
 import { FindingRow } from '../../components/finding-row';
 import type { AuditDetails } from '../../domain/audit-data';
 import { isAwaitingReview, type FindingHistory } from '../../domain/finding-history';
 import { getSeverityLevel } from '../../domain/finding-state';
 import { groupPhotosByOwnerId } from '../../domain/owned-photos';
 import type { Finding } from '../../domain/records/finding';
-import { Chip } from '../../ui/chip';
 import { GroupItem } from '../../ui/group';
-import { Icon } from '../../ui/icon';
 import { List } from '../../ui/list';
 
 interface AuditFindingListProps {
@@ -28,28 +27,19 @@ export function AuditFindingList(props: AuditFindingListProps): ReactElement {
   function renderRow(history: FindingHistory): ReactElement {
     const { finding } = history;
     const photos = photosByOwnerId.get(finding.id) ?? [];
-    const isChecked = selectedIds?.has(finding.id);
     return (
       <FindingRow
         finding={finding}
         level={getSeverityLevel(finding, details.severities)}
         thumbnailPath={photos[0]?.thumbnailPath ?? null}
         photoCount={photos.length}
-        isChecked={isChecked}
-        trailing={
-          selectedIds && (
-            <Icon
-              name={isChecked ? 'circle-check' : 'circle'}
-              size={28}
-              color={isChecked ? 'accent' : 'secondary'}
-            />
-          )
-        }
+        isChecked={selectedIds?.has(finding.id)}
         onPress={() => onPressFinding(finding)}
-      >
-        {isAwaitingReview(history) && <Chip label="Awaiting review" icon="inbox" tone="info" />}
-        {finding.previousFindingId !== null && <Chip label="Repeat" icon="repeat" tone="warning" />}
-      </FindingRow>
+        chips={[
+          isAwaitingReview(history) && awaitingReviewChip,
+          finding.previousFindingId !== null && repeatChip,
+        ]}
+      />
     );
   }
 

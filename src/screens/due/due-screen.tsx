@@ -66,7 +66,7 @@ export function DueScreen(): ReactElement {
 
   const emptyState = isFiltered ? (
     <EmptyState
-      illustration="search"
+      icon="search-x"
       title="Nothing due here"
       text={`No open ${pluralLabel} match these filters.`}
       actions={<Button variant="tonal" label="Clear filters" onPress={clearFilters} />}

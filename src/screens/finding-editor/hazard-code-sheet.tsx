@@ -56,7 +56,7 @@ export function HazardCodeSheet(props: HazardCodeSheetProps): ReactElement {
           </Group>
         )}
         {sections.map(({ heading, codes }) => (
-          <Stack key={heading} gap="xs">
+          <Stack key={heading}>
             <SectionHeader title={heading} />
             <Group>
               {codes.map(({ code, title }) => (

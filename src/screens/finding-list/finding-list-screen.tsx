@@ -22,7 +22,7 @@ export function FindingListScreen({ route, navigation }: ScreenProps<'FindingLis
 
   const emptyState = (
     <EmptyState
-      illustration="search"
+      icon="search-x"
       title={`No ${toInlineLabel(settings.findingLabelPlural)} here`}
       text="Go back to see the other figures."
     />

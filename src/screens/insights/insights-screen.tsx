@@ -90,7 +90,7 @@ export function InsightsScreen(): ReactElement {
         />
       ) : (
         <EmptyState
-          illustration="search"
+          icon="search-x"
           title="Nothing in this period"
           text={`No ${pluralLabel} were raised or closed, and none is open. Choose a longer period or another location.`}
         />

@@ -58,6 +58,7 @@ export function AnswerEditor({
         control={form.control}
         name="note"
         label="Response note"
+        isLabelHidden
         placeholder="What was done about it?"
         multiline
         maxLength={maxTextLengths.note}

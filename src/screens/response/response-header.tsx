@@ -16,6 +16,12 @@ export function ResponseHeader({ details }: { details: AuditDetails }): ReactEle
   const { audit, profile } = details;
   const counts = countAnswers(details);
   const progressLabel = formatAnswerProgress(counts);
+  const isClosed = audit.status === 'closed';
+  const senderText = (
+    <Text variant="caption" color="secondary">
+      {joinDetails([`From ${audit.auditorName}`, profile.companyName])}
+    </Text>
+  );
   return (
     <>
       <AuditHeading details={details} />
@@ -24,15 +30,16 @@ export function ResponseHeader({ details }: { details: AuditDetails }): ReactEle
           <AuditStatusChip audit={audit} />
           {audit.roundNumber > 1 && <Chip label={`Round ${audit.roundNumber}`} icon="repeat" />}
           {audit.lockedByPin && <Chip label="Locked" icon="lock" />}
-          <Text variant="caption" color="secondary">
-            {joinDetails([`From ${audit.auditorName}`, profile.companyName])}
-          </Text>
+          {isClosed && senderText}
         </Row>
-        {audit.status === 'closed' ? (
+        {isClosed ? (
           <Text variant="bodySmall">The auditor closed this audit. Nothing more is needed.</Text>
         ) : (
           <>
-            <Text variant="label">{progressLabel}</Text>
+            <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+              <Text variant="label">{progressLabel}</Text>
+              {senderText}
+            </Row>
             {counts.requiredCount > 0 && (
               <ProgressBar
                 label={progressLabel}

@@ -8,7 +8,7 @@ import { getFindingHistories, type FindingHistory } from '../../domain/finding-h
 import { getSeverityLevel } from '../../domain/finding-state';
 import { groupPhotosByOwnerId } from '../../domain/owned-photos';
 import { toInlineLabel } from '../../domain/text';
-import { Chip } from '../../ui/chip';
+import type { ChipProps } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupItem } from '../../ui/group';
 import { IconButton } from '../../ui/icon-button';
@@ -19,12 +19,12 @@ import { ResponseHeader } from './response-header';
 import { SubmitBar } from './submit-bar';
 import { useResponseMenu } from './use-response-menu';
 
-const answerChips: Record<AnswerState, ReactElement | null> = {
-  notRequired: null,
-  notReceived: <Chip label="Not received yet" icon="hourglass" />,
-  unanswered: null,
-  unsent: <Chip label="Answered" icon="check" tone="success" />,
-  sent: <Chip label="Sent" icon="send" tone="info" />,
+const answerChips: Record<AnswerState, ChipProps | false> = {
+  notRequired: false,
+  notReceived: { label: 'Not received yet', icon: 'hourglass' },
+  unanswered: false,
+  unsent: { label: 'Answered', icon: 'check', tone: 'success' },
+  sent: { label: 'Sent', icon: 'send', tone: 'info' },
 };
 
 export function ResponseOverview({ details }: { details: AuditDetails }): ReactElement {
@@ -62,9 +62,8 @@ export function ResponseOverview({ details }: { details: AuditDetails }): ReactE
               StackActions.push('Response', { auditId: audit.id, findingId: finding.id }),
             )
           }
-        >
-          {answerChips[getAnswerState(history)]}
-        </FindingRow>
+          chips={[answerChips[getAnswerState(history)]]}
+        />
       </GroupItem>
     );
   }

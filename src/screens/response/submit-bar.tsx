@@ -57,6 +57,7 @@ export function SubmitBar({ details, onBeforeAction }: SubmitBarProps): ReactEle
       secondary={{
         label: signature ? 'Sign again' : 'Sign',
         icon: 'signature',
+        variant: unansweredCount === 0 && !signature ? 'filled' : 'tonal',
         onPress: () => void runAfterSaving(() => navigation.navigate('Signature', { auditId })),
       }}
       primary={{

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoPreview } from '../../components/photos/photo-preview';
 import type { AuditDetails } from '../../domain/audit-data';
@@ -15,6 +15,7 @@ import type { Photo } from '../../domain/records/photo';
 import { joinDetails, toInlineLabel } from '../../domain/text';
 import { useCurrentDate } from '../../hooks/use-current-date';
 import { Card } from '../../ui/card';
+import { ExpandableText } from '../../ui/expandable-text';
 import { Icon } from '../../ui/icon';
 import type { IconName } from '../../ui/icons';
 import { Row, Stack } from '../../ui/stack';
@@ -23,6 +24,8 @@ import { useTheme } from '../../ui/theme';
 import type { ColorRole } from '../../ui/tokens';
 
 const photoAspectRatio = 4 / 3;
+/** At fontScale 1. It scales with the text, so that large text stacks the two columns. */
+const minColumnWidth = 120;
 
 const outcomeColors = { fixed: 'success', in_progress: 'warning', disputed: 'danger' } as const;
 
@@ -37,7 +40,7 @@ interface ComparisonCardProps {
 }
 
 function ComparisonCard(props: ComparisonCardProps): ReactElement {
-  const { ownerName, photos, emptyIcon = 'image-off', title, titleColor, text, caption } = props;
+  const { ownerName, photos, emptyIcon = 'camera', title, titleColor, text, caption } = props;
   const backgroundColor = useTheme().tones.neutral.fill;
   return (
     <Card padding="none" gap="none" style={styles.card}>
@@ -52,7 +55,7 @@ function ComparisonCard(props: ComparisonCardProps): ReactElement {
         <Text variant="captionStrong" color={titleColor}>
           {title}
         </Text>
-        <Text variant="bodySmall">{text}</Text>
+        <ExpandableText text={text} />
         {!!caption && (
           <Text variant="caption" color="secondary">
             {caption}
@@ -74,9 +77,14 @@ export function ReviewComparison({ details, history }: ReviewComparisonProps): R
   const { audit, profile } = details;
   const { finding } = history;
   const responses = getLatestResponses(history);
+  const columnStyle = {
+    flexGrow: 1,
+    flexBasis: minColumnWidth * useWindowDimensions().fontScale,
+    maxWidth: '100%',
+  } as const;
   return (
-    <Row align="stretch">
-      <Stack flex={1} role="group" aria-label={profile.findingLabel}>
+    <Row wrap align="stretch">
+      <Stack style={columnStyle} role="group" aria-label={profile.findingLabel}>
         <ComparisonCard
           ownerName={toInlineLabel(profile.findingLabel)}
           photos={getOwnedPhotos(details, finding.id)}
@@ -88,7 +96,7 @@ export function ReviewComparison({ details, history }: ReviewComparisonProps): R
           caption={finding.requiredAction && `Action: ${finding.requiredAction}`}
         />
       </Stack>
-      <Stack flex={1} gap="sm" role="group" aria-label="Response">
+      <Stack style={columnStyle} gap="sm" role="group" aria-label="Response">
         {responses.map((response) => (
           <ComparisonCard
             key={response.id}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { DecisionBanner } from '../../components/decision-banner';
-import { FindingFacts } from '../../components/finding-facts';
+import { awaitingReviewChip, FindingFacts } from '../../components/finding-facts';
 import { FindingHistoryList } from '../../components/finding-history-list';
 import { FindingPager } from '../../components/finding-pager';
 import type { AuditDetails } from '../../domain/audit-data';
@@ -28,7 +28,6 @@ import { closeAudit } from '../../services/audits/close-audit';
 import { reviewFinding } from '../../services/reviews/review-finding';
 import { BottomBar } from '../../ui/bottom-bar';
 import type { ButtonProps } from '../../ui/button';
-import { Chip } from '../../ui/chip';
 import { FormTextField } from '../../ui/form-text-field';
 import { Screen } from '../../ui/screen';
 import { HeaderButton } from '../../ui/screen-header';
@@ -76,6 +75,10 @@ export function ReviewPage({
   const approvedCount = histories.filter(
     (other) => other.finding.reviewState === 'approved',
   ).length;
+  const closeHint =
+    approvedCount === histories.length
+      ? 'Everything is approved.'
+      : `Approve ${histories.length - approvedCount} more to close the audit.`;
   const historyEntries = getHistoryEntries(history);
 
   const showNextFinding = useEffectEvent(() =>
@@ -141,7 +144,7 @@ export function ReviewPage({
       actions={!isReadyToClose && reviewBlocker === null && <HeaderButton {...closeButton} />}
       bottomBar={
         <BottomBar
-          hint={reviewBlocker ?? (isReadyToClose ? 'Everything is approved.' : undefined)}
+          hint={reviewBlocker ?? closeHint}
           secondary={{
             label: 'Flag',
             icon: 'flag',
@@ -164,10 +167,14 @@ export function ReviewPage({
           void confirmLeaving().then((canLeave) => canLeave && onShowFinding(findingId))
         }
       />
-      <FindingFacts finding={finding} level={getSeverityLevel(finding, details.severities)}>
-        {isAwaitingReview(history) && <Chip label="Awaiting review" icon="inbox" tone="info" />}
-        {audit.roundNumber > 1 && <Chip label={`Round ${audit.roundNumber}`} icon="repeat" />}
-      </FindingFacts>
+      <FindingFacts
+        finding={finding}
+        level={getSeverityLevel(finding, details.severities)}
+        chips={[
+          isAwaitingReview(history) && awaitingReviewChip,
+          audit.roundNumber > 1 && { label: `Round ${audit.roundNumber}`, icon: 'repeat' },
+        ]}
+      />
       <ReviewComparison details={details} history={history} />
       <DecisionBanner history={history} />
       {reviewBlocker === null && (

@@ -10,6 +10,7 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { isolateDirection } from '../../ui/text-direction';
 
 interface SummaryProps {
   details: AuditDetails;
@@ -59,7 +60,7 @@ export function SignatureSummary({ details }: SummaryProps): ReactElement {
       <Stack gap="none">
         <Text variant="heading">{audit.title}</Text>
         <Text variant="bodySmall" color="secondary">
-          {joinDetails([profile.location.name, formatDate(audit.auditDate)])}
+          {joinDetails([isolateDirection(profile.location.name), formatDate(audit.auditDate)])}
         </Text>
       </Stack>
       {audit.origin === 'owned' ? (
