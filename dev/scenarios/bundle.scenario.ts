@@ -77,6 +77,9 @@ export const scenarios: Scenario[] = [
   createImportScenario('invalid', 'not a valid audit bundle', () =>
     createExternalFile(new Blob(['Meeting notes'])),
   ),
+  createImportScenario('zip-archive', 'a different kind of file', () =>
+    createExternalFile(new Blob(['PK\x03\x04'])),
+  ),
   createImportScenario('no-matching-audit', 'No matching audit', async (environment) =>
     createResponse(environment, await environment.createDevice()),
   ),
@@ -91,12 +94,18 @@ export const scenarios: Scenario[] = [
   createImportScenario('own-audit', 'You created this audit', createRequest),
   createSendScenario('options', [], 'Small enough to email'),
   createSendScenario('too-large', ['Full size'], 'Too large for most email', ({ fileSystem }) => {
-    const { getFileSize } = fileSystem;
+    const { getFileSize, readBytes } = fileSystem;
     // Makes each stored photo appear to be 4 MB.
     fileSystem.getFileSize = async (path) =>
       /^documents.*jpg$/.test(path) ? 4_000_000 : getFileSize.call(fileSystem, path);
+    // A read past the real end returns the last bytes, so that the photo is not taken as damaged.
+    fileSystem.readBytes = async (path, offset, byteCount) => {
+      const sizeBytes = (await getFileSize.call(fileSystem, path)) ?? 0;
+      const actualOffset = offset < sizeBytes ? offset : Math.max(sizeBytes - byteCount, 0);
+      return readBytes.call(fileSystem, path, actualOffset, byteCount);
+    };
   }),
-  createSendScenario('progress', ['Share file'], '10% done', ({ fileSystem }) => {
+  createSendScenario('progress', ['Share file'], 'Preparing the file', ({ fileSystem }) => {
     fileSystem.readBase64 = createPendingPromise;
   }),
   createSendScenario('low-storage', ['Share file'], 'Not enough storage', ({ fileSystem }) => {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { AuditDetails } from '../../domain/audit-data';
-import type { SendPurpose } from '../../domain/exchange/send-availability';
+import { isNewlySigned, type SendPurpose } from '../../domain/exchange/send-availability';
 import { formatByteSize, formatCount, formatFindingCount, joinDetails } from '../../domain/text';
 import { useAction } from '../../hooks/use-action';
 import { useBundlePlan } from '../../hooks/use-bundle-plan';
@@ -89,7 +89,11 @@ export function SendSheet({ details, purpose, onClose }: SendSheetProps): ReactE
         <Banner
           tone="warning"
           title={`${formatFindingCount(plan.unreviewedCount, profile)} still unreviewed`}
-          text="This round contains only what you flagged."
+          text={
+            isNewlySigned(details)
+              ? 'This round contains everything that is still open.'
+              : 'This round contains only what you flagged.'
+          }
         />
       )}
       {plan?.isReduced && (

@@ -299,11 +299,35 @@ describe('a follow-up that repeats a finding of a locked audit', () => {
     await expect(deleteAudit(context, followUpId)).rejects.toThrow(PinRequiredError);
   });
 
+  it('needs the PIN to return to draft through another finding', async () => {
+    const { phone, followUpId } = await seedLockedPreviousAudit({ isFollowUpSigned: true });
+
+    await expect(seedFinding(phone, followUpId)).rejects.toThrow(PinRequiredError);
+  });
+
   it('needs no PIN to be edited as a draft', async () => {
     const { phone, followUpId, readFollowUp } = await seedLockedPreviousAudit();
 
     await seedFinding(phone, followUpId);
 
     expect((await readFollowUp()).findings).toHaveLength(2);
+  });
+});
+
+describe('a finding that two follow-ups raised again in turn', () => {
+  async function seedSecondFollowUp() {
+    const seeded = await seedSignedFollowUp();
+    const { audit, findings } = await seeded.readFollowUp();
+    const input = { ...auditInputSchema.parse(audit), id: randomUUID() };
+    const decisions = new Map(findings.map(({ id }) => [id, repeat]));
+    await createFollowUp(seeded.context, { previousAuditId: audit.id, input, decisions });
+    await seedSignature(seeded.phone, input.id);
+    return seeded;
+  }
+
+  it('is counted once', async () => {
+    const { countOpenFindings } = await seedSecondFollowUp();
+
+    expect(await countOpenFindings()).toBe(1);
   });
 });
