@@ -3,17 +3,16 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { App } from '../src/app';
 import { createBrowserPlatform } from './browser-platform';
-import { runScenario } from './scenario-runner/run-scenario';
+import { startScenarioRunner } from './scenario-runner/run-scenario';
 import { openPersistentEntryStore } from './stand-ins/entry-store';
 import { simulateFontScale } from './stand-ins/font-scale';
 import { suppressClicksAfterGestures } from './stand-ins/gesture-clicks';
 
-async function startPreview(render: (element: ReactElement) => void): Promise<void> {
+async function startPreview(render: (element: ReactElement | null) => void): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   simulateFontScale(Number(parameters.get('fontScale') ?? 1));
   suppressClicksAfterGestures();
-  const scenarioName = parameters.get('scenario');
-  if (scenarioName !== null) return runScenario(scenarioName, render);
+  if (parameters.has('scenario')) return startScenarioRunner(render);
 
   const entryStore = await openPersistentEntryStore(parameters.get('device') ?? 'default');
   const clock = { getEpochMs: Date.now };

@@ -7,6 +7,7 @@ import { createBrowserPlatform } from '../browser-platform';
 import { getSampleImage, type SampleImageId } from '../sample-images/sample-images';
 import { createExternalFile, readBlob } from '../stand-ins/blobs';
 import { createMemoryEntryStore } from '../stand-ins/entry-store';
+import { createCachedImageEncoder } from './cached-image-encoder';
 
 export const scenarioTime = '2027-01-10T10:00';
 
@@ -30,6 +31,7 @@ export interface ScenarioEnvironment extends ScenarioDevice {
 
 async function createDevice(clock: Clock): Promise<ScenarioDevice> {
   const platform = await createBrowserPlatform(createMemoryEntryStore(), clock);
+  platform.imageEncoder = createCachedImageEncoder(platform.imageEncoder, platform.fileSystem);
   return {
     platform,
     context: await createServiceContext(platform),

@@ -8,7 +8,7 @@ import type { Scenario } from './scenario';
 import { ScenarioIndex } from './scenario-index';
 import { waitForIdlePage, waitForValue } from './waiting';
 
-type Render = (element: ReactElement) => void;
+type Render = (element: ReactElement | null) => void;
 
 // Scripts and tests read `data-scenario-status` and `data-scenario-error` from the root element.
 const { dataset } = document.documentElement;
@@ -19,7 +19,7 @@ async function openScenario(scenario: Scenario, render: Render): Promise<void> {
   await environment.context.storage.close();
   environment.setTime(scenarioTime);
 
-  render(<App platform={environment.platform} />);
+  render(<App key={scenario.name} platform={environment.platform} />);
   await waitForValue(
     () => dataset.splashScreen,
     () => 'App did not call hideSplashScreen',
@@ -29,7 +29,11 @@ async function openScenario(scenario: Scenario, render: Render): Promise<void> {
 }
 
 /** Lists all scenarios if none is called `name`. */
-export async function runScenario(name: string, render: Render): Promise<void> {
+async function runScenario(name: string, render: Render): Promise<void> {
+  delete dataset.scenarioStatus;
+  delete dataset.scenarioError;
+  delete dataset.splashScreen;
+  render(null);
   try {
     const scenarios = listScenarios();
     const [scenario, duplicate] = scenarios.filter((candidate) => candidate.name === name);
@@ -42,4 +46,13 @@ export async function runScenario(name: string, render: Render): Promise<void> {
     dataset.scenarioStatus = 'error';
     throw error;
   }
+}
+
+/** Runs the scenario in the URL, and again after each `popstate`, which saves a page load. */
+export function startScenarioRunner(render: Render): void {
+  function runCurrentScenario(): void {
+    void runScenario(new URLSearchParams(window.location.search).get('scenario') ?? '', render);
+  }
+  window.addEventListener('popstate', runCurrentScenario);
+  runCurrentScenario();
 }

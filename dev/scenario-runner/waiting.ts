@@ -1,7 +1,7 @@
-const pollIntervalMs = 50;
+const pollIntervalMs = 20;
 const timeoutMs = 20_000;
-const idleDurationMs = 400;
-const idleTimeoutMs = 3_000;
+const idlePollCount = 6;
+const idleTimeoutMs = 10_000;
 
 export function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
@@ -21,16 +21,33 @@ export async function waitForValue<Value>(
   throw new Error(`${getTimeoutMessage()} (timeout ${timeoutMs} ms)`);
 }
 
-/** Resolves when the DOM stops changing, or after `idleTimeoutMs` of continuous animation. */
+function isLoadingOrAnimating(): boolean {
+  return (
+    [...document.images].some((image) => !image.complete) ||
+    document
+      .getAnimations()
+      .some(
+        (animation) =>
+          animation.playState === 'running' &&
+          animation.effect?.getTiming().iterations !== Infinity,
+      )
+  );
+}
+
+/**
+ * Resolves when the page stops changing, or after `idleTimeoutMs`. It counts polls instead of
+ * elapsed time, so that a busy main thread does not pass for an idle one.
+ */
 export async function waitForIdlePage(): Promise<void> {
   const deadlineMs = performance.now() + idleTimeoutMs;
-  let mutationTimeMs = performance.now();
+  let unchangedPollCount = 0;
   const observer = new MutationObserver(() => {
-    mutationTimeMs = performance.now();
+    unchangedPollCount = 0;
   });
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-  while (performance.now() < Math.min(deadlineMs, mutationTimeMs + idleDurationMs)) {
+  while (unchangedPollCount < idlePollCount && performance.now() < deadlineMs) {
     await sleep(pollIntervalMs);
+    unchangedPollCount = isLoadingOrAnimating() ? 0 : unchangedPollCount + 1;
   }
   observer.disconnect();
   await document.fonts.ready;

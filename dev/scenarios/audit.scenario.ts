@@ -1,4 +1,3 @@
-import { maxTextLengths } from '../../src/domain/limits';
 import { auditStatuses, type AuditStatus } from '../../src/domain/records/audit';
 import { sampleFindings } from '../sample-data/sample-findings';
 import type { SeedAuditOptions } from '../sample-data/seed-audit';
@@ -15,15 +14,14 @@ interface AuditScenario {
 
 function createScenario(name: string, scenario: AuditScenario): Scenario {
   const { status = 'draft', options, controlNames = [], open } = scenario;
-  const { title = 'Crushing plant walkdown' } = options ?? {};
   return {
     name,
     async prepare(environment) {
       const findings = sampleFindings.slice(0, 4);
-      await seedAuditInStatus(environment, status, { findings, ...options, title });
+      await seedAuditInStatus(environment, status, { findings, ...options });
     },
     async open(driver, environment) {
-      await driver.press(title.slice(0, 20));
+      await driver.press('Crushing plant walkdown');
       for (const controlName of controlNames) await driver.press(controlName);
       await open?.(driver, environment);
     },
@@ -31,16 +29,6 @@ function createScenario(name: string, scenario: AuditScenario): Scenario {
 }
 
 const manyFindings = [...sampleFindings, ...sampleFindings.slice(0, 2)];
-const longTitle = 'Quarterly inspection of the crushing, screening and washing plant. '
-  .repeat(2)
-  .slice(0, maxTextLengths.title);
-const longFindings = sampleFindings.slice(0, 2).map((sample, index) => ({
-  ...sample,
-  description:
-    index === 0
-      ? `${sample.description}. `.repeat(60).slice(0, maxTextLengths.note)
-      : 'لا يوجد حاجز حماية على الطابق العلوي من السقالة',
-}));
 const followUpControlNames = ['More actions', 'Audit this location again'];
 
 export const scenarios: Scenario[] = [
@@ -48,7 +36,6 @@ export const scenarios: Scenario[] = [
     createScenario(`audit-status-${status.replace('_', '-')}`, { status }),
   ),
   createScenario('audit-screen-no-findings', { options: { findings: [] } }),
-  createScenario('audit-screen-longest', { options: { title: longTitle, findings: longFindings } }),
   createScenario('audit-screen-menu', { status: 'sent', controlNames: ['More actions'] }),
   createScenario('audit-screen-delete', { controlNames: ['More actions', 'Delete'] }),
   createScenario('audit-screen-filtered', {

@@ -1,4 +1,3 @@
-import { maxTextLengths } from '../../src/domain/limits';
 import { saveDraft } from '../../src/services/drafts/save-draft';
 import { updateSettings } from '../../src/services/settings/update-settings';
 import { createPhoto } from '../../src/services/photos/create-photo';
@@ -86,14 +85,6 @@ export const scenarios: Scenario[] = [
     async open(driver) {
       await openStoredFinding(driver);
       await driver.press('Delete finding');
-    },
-  },
-  {
-    ...createFilledScenario('finding-editor-longest-text'),
-    async open(driver) {
-      await openStoredFinding(driver);
-      const text = 'حاجز الأمان مفقود عند السير الناقل. '.repeat(60);
-      await driver.type('Description', text.slice(0, maxTextLengths.note));
     },
   },
   {

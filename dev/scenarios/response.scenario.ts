@@ -69,6 +69,7 @@ export const scenarios: Scenario[] = [
   createScenario('response-unanswered', seedReceivedAudit, [title], '0 of 6 answered'),
   createScenario('response-partly-answered', seedPartlyAnswered, [title], '4 of 6 answered'),
   createScenario('response-answer', seedPartlyAnswered, [title, '1. No guard'], 'Next unanswered'),
+  createScenario('response-answer-photos', seedPartlyAnswered, [title, '1. No guard'], 'Gallery'),
   createScenario(
     'response-menu',
     seedPartlyAnswered,

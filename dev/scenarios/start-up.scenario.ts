@@ -1,4 +1,5 @@
 import { createPendingPromise } from '../scenario-runner/environment';
+import { findElement } from '../scenario-runner/find-element';
 import type { Scenario } from '../scenario-runner/scenario';
 
 export const scenarios: Scenario[] = [
@@ -9,6 +10,9 @@ export const scenarios: Scenario[] = [
         platform.appShell.hideSplashScreen();
         return createPendingPromise();
       };
+    },
+    async open() {
+      await findElement('[role="progressbar"]', 'Loading');
     },
   },
   {

@@ -30,6 +30,11 @@ function sliceChunks(chunks: Chunks, offset: number, byteCount: number): Uint8Ar
   return bytes;
 }
 
+function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  const text = atob(base64);
+  return new Uint8Array(text.length).map((_, index) => text.charCodeAt(index));
+}
+
 export function createBrowserFileSystem({ entries, setEntry }: EntryStore): FileSystem {
   const imageUris = new WeakMap<Entry, string>();
 
@@ -82,7 +87,7 @@ export function createBrowserFileSystem({ entries, setEntry }: EntryStore): File
       writeFile(path, [...(entries.has(path) ? getChunks(path) : []), bytes.slice()]);
     },
     async writeBase64(path, base64) {
-      createFile(path, [Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]);
+      createFile(path, [decodeBase64(base64)]);
     },
     async copyFile(source, targetPath) {
       if (typeof source === 'string') return createFile(targetPath, getChunks(source));

@@ -1,14 +1,44 @@
-import sharp from 'sharp';
+import { mkdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 
-export const imagesPerSheet = 4;
-const gapPx = 24;
+import sharp, { type OverlayOptions } from 'sharp';
 
-/** Writes images of equal size side by side. */
-export async function writeContactSheet(imagePaths: string[], outputPath: string): Promise<void> {
+const columnCount = 5;
+const imagesPerSheet = 10;
+const gapPx = 12;
+const captionHeightPx = 30;
+
+function createCaption(text: string, width: number): Buffer {
+  return Buffer.from(`<svg width="${width}" height="${captionHeightPx}">
+    <text y="22" font-family="sans-serif" font-size="19" fill="white">${text}</text></svg>`);
+}
+
+async function writeContactSheet(imagePaths: string[], outputPath: string): Promise<void> {
   const { width, height } = await sharp(imagePaths[0]).metadata();
-  const background = '#7A8491';
-  const sheetWidth = imagePaths.length * (width + gapPx) - gapPx;
-  await sharp({ create: { width: sheetWidth, height, channels: 3, background } })
-    .composite(imagePaths.map((input, index) => ({ input, left: index * (width + gapPx), top: 0 })))
+  const overlays = imagePaths.flatMap((path, index): OverlayOptions[] => {
+    const left = (index % columnCount) * (width + gapPx);
+    const top = Math.floor(index / columnCount) * (height + captionHeightPx);
+    return [
+      { input: createCaption(basename(path, '.png'), width), left, top },
+      { input: path, left, top: top + captionHeightPx },
+    ];
+  });
+  const size = {
+    width: Math.min(imagePaths.length, columnCount) * (width + gapPx) - gapPx,
+    height: Math.ceil(imagePaths.length / columnCount) * (height + captionHeightPx),
+  };
+  await sharp({ create: { ...size, channels: 3, background: '#59636F' } })
+    .composite(overlays)
     .toFile(outputPath);
+}
+
+/** Combines the images of `directory`, which have one size, into captioned grids in `sheets/`. */
+export async function writeContactSheets(directory: string, fileNames: string[]): Promise<void> {
+  const imagePaths = fileNames.map((fileName) => join(directory, fileName));
+  await mkdir(join(directory, 'sheets'), { recursive: true });
+  for (let start = 0; start < imagePaths.length; start += imagesPerSheet) {
+    const sheetPath = join(directory, 'sheets', `${start / imagesPerSheet + 1}.png`);
+    await writeContactSheet(imagePaths.slice(start, start + imagesPerSheet), sheetPath);
+    console.log(sheetPath);
+  }
 }

@@ -44,24 +44,55 @@ export async function openDevice(page: Page, deviceName = 'default'): Promise<vo
   await loadPreview(page, `/?device=${deviceName}`);
 }
 
-async function loadScenario(page: Page, url: string, expectedStatus: string): Promise<void> {
-  await loadPreview(page, url);
-  const root = page.locator('html[data-scenario-status]');
-  const status = await root.getAttribute('data-scenario-status', { timeout: scenarioTimeoutMs });
+async function waitForScenarioStatus(page: Page, expectedStatus: string): Promise<void> {
+  const statusHandle = await page.waitForFunction(
+    () => document.documentElement.dataset.scenarioStatus,
+    undefined,
+    { timeout: scenarioTimeoutMs, polling: 20 },
+  );
+  const status = await statusHandle.jsonValue();
   if (status === expectedStatus) return;
-  const error = await root.getAttribute('data-scenario-error');
-  throw new Error(`url ${url} has status ${status}: ${error ?? 'no such scenario'}`);
+  const error = await page.locator('html').getAttribute('data-scenario-error');
+  throw new Error(`url ${page.url()} has status ${status}: ${error ?? 'no such scenario'}`);
 }
 
-/** Opens a scenario with the safe-area insets of a notched phone, and waits until it is ready. */
-export async function openScenario(page: Page, name: string, fontScale = 1): Promise<void> {
+/** Applies the safe-area insets of a notched phone. */
+async function loadScenarioRunner(page: Page, name: string, fontScale: number): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
-  await loadScenario(page, `/?scenario=${name}&fontScale=${fontScale}`, 'ready');
+  await loadPreview(page, `/?scenario=${name}&fontScale=${fontScale}`);
 }
 
-export async function listScenarioNames(page: Page): Promise<string[]> {
-  await loadScenario(page, '/?scenario=', 'unknown');
+/** Loads the preview with a scenario, and waits until it is ready. */
+export async function openScenario(page: Page, name: string): Promise<void> {
+  await loadScenarioRunner(page, name, 1);
+  await waitForScenarioStatus(page, 'ready');
+}
+
+/** Loads the list of scenarios and returns their names. */
+export async function openScenarioIndex(page: Page, fontScale = 1): Promise<string[]> {
+  await loadScenarioRunner(page, '', fontScale);
+  await waitForScenarioStatus(page, 'unknown');
   await page.getByRole('heading', { name: 'Scenarios' }).waitFor();
   return page.getByRole('link').allTextContents();
+}
+
+/** Replaces the index or the current scenario without a page load, and waits until it is ready. */
+export async function switchScenario(page: Page, name: string): Promise<void> {
+  await page.evaluate((url) => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/?scenario=${name}`);
+  await waitForScenarioStatus(page, 'ready');
+}
+
+/** Waits until a change of theme or viewport has rendered: three frames without a DOM change. */
+export async function waitForStableLayout(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    let unchangedFrameCount = 0;
+    const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (unchangedFrameCount++ < 3) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  });
 }
