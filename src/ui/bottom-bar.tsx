@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ButtonRow, type ButtonRowProps } from './button-row';
 import { Stack } from './stack';
 import { Text } from './text';
@@ -18,9 +18,11 @@ export function BottomBar({ hint, primary, secondary, children }: BottomBarProps
     <Stack gap="sm" style={styles.bar}>
       {children}
       {!!hint && (
-        <Text variant="caption" color="secondary" align="center" aria-live="polite">
-          {hint}
-        </Text>
+        <View aria-live="polite" collapsable={false}>
+          <Text variant="caption" color="secondary" align="center">
+            {hint}
+          </Text>
+        </View>
       )}
       {(primary ?? secondary) && <ButtonRow primary={primary} secondary={secondary} />}
     </Stack>

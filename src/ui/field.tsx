@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Icon } from './icon';
 import { Row, Stack } from './stack';
 import { Text } from './text';
@@ -20,6 +21,10 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  // Phones do not announce the role alert.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <Stack gap="sm">
       {!isLabelHidden && <Text variant="label">{label}</Text>}

@@ -11,6 +11,7 @@ import {
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './double-tap-guard';
 import { useTheme } from './theme';
 import { ToastProvider } from './toast';
 
@@ -83,14 +84,16 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <OverlayContext value={controller}>
       <View style={styles.root}>
-        <ToastProvider>
-          <View style={styles.root} collapsable={false} aria-hidden={topLayer !== undefined}>
-            {children}
-          </View>
-          {layers.map((layer) => (
-            <OverlayLayer key={layer.id} layer={layer} isTop={layer === topLayer} />
-          ))}
-        </ToastProvider>
+        <DoubleTapGuard>
+          <ToastProvider>
+            <View style={styles.root} collapsable={false} aria-hidden={topLayer !== undefined}>
+              {children}
+            </View>
+            {layers.map((layer) => (
+              <OverlayLayer key={layer.id} layer={layer} isTop={layer === topLayer} />
+            ))}
+          </ToastProvider>
+        </DoubleTapGuard>
       </View>
     </OverlayContext>
   );

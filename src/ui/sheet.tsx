@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Row, Stack } from './stack';
@@ -32,14 +32,17 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFixed = layout === 'fixed';
+  // An entering animation would keep the sheet's frame from mount, although its content can grow.
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  useEffect(() => offsetY.set(withTiming(0, { duration: slideDurationMs })), [offsetY]);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   return (
     <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
-        entering={SlideInDown.duration(slideDurationMs)}
-        style={[styles.sheet, isFixed && styles.fill, { paddingBottom: insets.bottom }]}
+        style={[styles.sheet, isFixed && styles.fill, { paddingBottom: insets.bottom }, slideStyle]}
       >
         <Row justify="space-between" style={styles.header}>
           <Text variant="title" isHeading numberOfLines={3} maxFontSizeMultiplier={1.4}>

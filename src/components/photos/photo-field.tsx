@@ -40,9 +40,13 @@ export function PhotoField({ initialAction, ...options }: PhotoFieldProps): Reac
   const openViewer = usePhotoViewer();
   const { runAction } = useAction();
   const { pickPhotos, isPicking, processingCount, notice } = usePhotoPicking(options);
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  // A common starting width keeps both tiles equal, whatever their labels.
+  const sourceWidth = sourceTileWidth * Math.min(fontScale, maxFontScale);
   const [rowWidth, setRowWidth] = useState(windowWidth - 2 * spacing.lg);
   const tileSize = getTileSize(rowWidth);
+  // Without a flexBasis, Yoga measures a row of growing tiles at full width, so it always wraps.
+  const sourcesSize = { minHeight: tileSize, flexBasis: 2 * sourceWidth + spacing.sm };
   const isFull = photos.length + processingCount >= maxPhotosPerOwner;
 
   const runInitialAction = useEffectEvent(() => initialAction && pickPhotos(initialAction));
@@ -87,16 +91,18 @@ export function PhotoField({ initialAction, ...options }: PhotoFieldProps): Reac
           </View>
         ))}
         {!isFull && (
-          <Row align="stretch" style={[styles.sources, { minHeight: tileSize }]}>
+          <Row align="stretch" style={[styles.sources, sourcesSize]}>
             <SourceTile
               icon="camera"
               label="Camera"
+              width={sourceWidth}
               isDisabled={isPicking}
               onPress={() => pickPhotos('camera')}
             />
             <SourceTile
               icon="image"
               label="Gallery"
+              width={sourceWidth}
               isDisabled={isPicking}
               onPress={() => pickPhotos('gallery')}
             />
@@ -123,14 +129,13 @@ export function PhotoField({ initialAction, ...options }: PhotoFieldProps): Reac
 interface SourceTileProps {
   icon: IconName;
   label: string;
+  width: number;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-function SourceTile({ icon, label, isDisabled, onPress }: SourceTileProps): ReactElement {
+function SourceTile({ icon, label, width, isDisabled, onPress }: SourceTileProps): ReactElement {
   const styles = useStyles();
-  // A common starting width keeps both tiles equal, whatever their labels.
-  const width = sourceTileWidth * Math.min(useWindowDimensions().fontScale, maxFontScale);
   return (
     <Touchable
       label={label}

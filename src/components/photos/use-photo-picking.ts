@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/use-action';
 import type { PhotoPicker, PhotoPickerResult } from '../../platform/images';
 import { addPickedPhotos } from '../../services/photos/add-picked-photos';
 import type { ServiceContext } from '../../services/service-context';
+import { useToast } from '../../ui/toast';
 import {
   describeSkippedPhotos,
   unavailableSourceNotices,
@@ -42,6 +43,7 @@ async function openSource(
 
 export function usePhotoPicking(options: PhotoPickingOptions): PhotoPicking {
   const { runAction, isPending } = useAction();
+  const { showToast } = useToast();
   const [processingCount, setProcessingCount] = useState(0);
   const [notice, setNotice] = useState<PhotoNotice | null>(null);
   // The owner can re-render with new callbacks while a picker is open.
@@ -62,7 +64,10 @@ export function usePhotoPicking(options: PhotoPickingOptions): PhotoPicking {
       optionsRef.current.onChange([...photos]);
       setProcessingCount((count) => count - 1);
     });
-    setNotice(describeSkippedPhotos(counts));
+    const skippedNotice = describeSkippedPhotos(counts);
+    setNotice(skippedNotice);
+    // A save that was waiting for these photos closes the editor, and the notice with it.
+    if (skippedNotice) showToast(`${skippedNotice.title}. Check the photos.`, 'triangle-alert');
   }
 
   function pickPhotos(source: PhotoSource): void {

@@ -5,7 +5,8 @@ export async function dragTouch(
   target: Locator,
   points: readonly (readonly [x: number, y: number])[],
 ): Promise<void> {
-  await target.scrollIntoViewIfNeeded();
+  // A trial tap scrolls to the target and waits until it receives touches.
+  await target.tap({ trial: true });
   const bounds = await target.boundingBox();
   if (bounds === null) throw new Error(`target ${target} is not visible`);
   const session = await target.page().context().newCDPSession(target.page());
