@@ -10,6 +10,10 @@ import {
   type SourceImage,
 } from '../photos/photo-reduction';
 
+/** Android's WebView encodes a document as base64, and drops it if that exceeds 20 MiB. */
+export const maxHtmlBytes = 15_000_000;
+/** Images are base64 in the HTML, so this many bytes fit both an email and a single PDF. */
+const maxReportBytes = Math.min(maxEmailBytes, maxHtmlBytes * 0.75);
 const maxReportPhotoEdgePx = 1024;
 /** What a PDF needs besides its images: fonts, and the text and shapes of each block. */
 const documentOverheadBytes = 60_000;
@@ -56,7 +60,7 @@ export async function planReport(
   const overheadBytes = await estimateOverheadBytes(platform, report);
   const request = {
     images: getSourceImages(report),
-    budgetBytes: maxEmailBytes - overheadBytes,
+    budgetBytes: maxReportBytes - overheadBytes,
     maxEdgePx: maxReportPhotoEdgePx,
     workDirectoryPath,
   };

@@ -12,11 +12,8 @@ import type { Platform } from '../../platform/platform';
 import { reportProgress, type JobOptions } from '../files/job-progress';
 import { readIntactImageSize } from '../files/read-file-sizes';
 import { createImageReader, type ImageReader } from '../photos/photo-reduction';
-import { getUnreducedPaths, type ReportPlan } from './plan-report';
+import { getUnreducedPaths, maxHtmlBytes, type ReportPlan } from './plan-report';
 import { printPdf } from './print-pdf';
-
-/** A phone's web view can run out of memory on a larger document. */
-export const maxHtmlBytes = 20_000_000;
 
 function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
