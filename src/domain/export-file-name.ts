@@ -20,11 +20,12 @@ export function createExportFileName(parts: readonly string[], extension: string
   return `${parts.map(toFileNamePart).filter(Boolean).join(' - ')}.${extension}`;
 }
 
-/** Returns "title - location - date - suffix.extension". `suffix` is at most 40 bytes. */
+/**
+ * Returns "title - location - date - suffix.extension", without a location that the title already
+ * names. `suffix` is at most 40 bytes.
+ */
 export function createAuditFileName(details: AuditDetails, extension: string, suffix = ''): string {
   const { audit, profile } = details;
-  return createExportFileName(
-    [audit.title, profile.location.name, audit.auditDate, suffix],
-    extension,
-  );
+  const locationName = audit.title.includes(profile.location.name) ? '' : profile.location.name;
+  return createExportFileName([audit.title, locationName, audit.auditDate, suffix], extension);
 }

@@ -9,7 +9,7 @@ export const contactSchema = z.object({
   role: createTextSchema(maxTextLengths.name),
   phone: createTextSchema(maxTextLengths.name),
   email: createTextSchema(maxTextLengths.email).regex(
-    /^$|^[^\s@]+@[^\s@]+$/,
+    /^$|^[^\s@]+@[^\s@]+\.[^\s@]+$/,
     'Enter an address such as name@example.com.',
   ),
 });

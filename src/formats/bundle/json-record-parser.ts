@@ -23,8 +23,7 @@ export interface JsonRecord {
 export function createNotABundleError(): BundleError {
   return new BundleError(
     'invalid',
-    'It holds something else, or has other text before the bundle. ' +
-      'Choose a file that was sent from this app: its name ends in .auditbundle.',
+    'It does not begin like a bundle. Choose the file whose name ends in .auditbundle.',
   );
 }
 
