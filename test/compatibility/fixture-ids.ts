@@ -1,0 +1,12 @@
+/** The records of `test/fixtures/` whose ids the fixture script chooses. */
+export const fixtureIds = {
+  ownedAudit: 'a0000000-0000-4000-8000-000000000001',
+  receivedAudit: 'a0000000-0000-4000-8000-000000000002',
+  flaggedFinding: 'f0000000-0000-4000-8000-000000000001',
+  approvedFinding: 'f0000000-0000-4000-8000-000000000002',
+  receivedFinding: 'f0000000-0000-4000-8000-000000000003',
+  draftFinding: 'f0000000-0000-4000-8000-000000000004',
+  location: 'd0000000-0000-4000-8000-000000000001',
+  contact: 'd0000000-0000-4000-8000-000000000002',
+  addedSeverity: 'e0000000-0000-4000-8000-000000000001',
+};
