@@ -133,8 +133,8 @@ export class FakeFileSystem implements FileSystem {
   }
 
   /** Creates a file that belongs to another app and uses none of the capacity. */
-  createExternalFile(bytes: Uint8Array): ExternalFile {
-    const uri = `content://external/${this.externalFiles.size + 1}`;
+  createExternalFile(bytes: Uint8Array, fileName = 'file'): ExternalFile {
+    const uri = `content://external/${this.externalFiles.size + 1}/${encodeURIComponent(fileName)}`;
     this.externalFiles.set(uri, new Uint8Array(bytes));
     return { uri };
   }
