@@ -56,7 +56,7 @@ export function readAuditDetails(storage: Storage, auditId: string): Promise<Aud
   });
 }
 
-function getScopedAudit(scope: WriteScope, auditId: string): AuditData | null {
+export function getScopedAudit(scope: WriteScope, auditId: string): AuditData | null {
   const audit = scope.getRecords('audits').find(({ id }) => id === auditId);
   if (!audit) return null;
   const isOwnRecord = (record: { auditId: string }): boolean => record.auditId === auditId;
@@ -72,7 +72,7 @@ function getScopedAudit(scope: WriteScope, auditId: string): AuditData | null {
   };
 }
 
-function setScopedAudits(scope: WriteScope, audits: readonly AuditData[]): void {
+export function setScopedAudits(scope: WriteScope, audits: readonly AuditData[]): void {
   scope.setRecords(
     'audits',
     audits.map(({ audit }) => audit),

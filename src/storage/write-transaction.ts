@@ -1,6 +1,7 @@
 import type { Table, Tables } from 'tinybase/store';
 
 import { indexById } from '../domain/record-list';
+import type { Database } from '../platform/database';
 import { decodeRow, encodeRecord } from './row-codec';
 import type { Storage } from './storage';
 import { loadTables, saveTables, type RowSelection } from './table-persister';
@@ -15,6 +16,9 @@ export interface WriteScope {
     records: readonly RecordByTable[Name][],
   ): void;
 }
+
+/** Runs in the write's turn of the queue, so no other write can make its result stale. */
+export type SelectionResolver = (database: Database) => Promise<RowSelection[]>;
 
 interface TableChange {
   upsertedRows: Table;
@@ -67,13 +71,17 @@ function createWriteScope(loadedTables: Tables, changes: Map<TableName, TableCha
  */
 export async function runWriteTransaction<T>(
   storage: Storage,
-  selections: readonly RowSelection[],
+  selections: readonly RowSelection[] | SelectionResolver,
   applyChange: (scope: WriteScope) => T,
 ): Promise<T> {
   const savedSelections: RowSelection[] = [];
   const result = await storage.runExclusive(async (database) => {
     const changes = new Map<TableName, TableChange>();
-    const value = applyChange(createWriteScope(await loadTables(database, selections), changes));
+    const loadedTables = await loadTables(
+      database,
+      typeof selections === 'function' ? await selections(database) : selections,
+    );
+    const value = applyChange(createWriteScope(loadedTables, changes));
     const tables: Tables = {};
     for (const [tableName, { upsertedRows, changedIds }] of changes) {
       if (changedIds.length > 0) savedSelections.push({ tableName, column: 'id', ids: changedIds });

@@ -4,6 +4,7 @@ import { toTimestamp } from '../../domain/calendar-date';
 import { UserFacingError } from '../../domain/errors';
 import { getSupersededFindingIds } from '../../domain/follow-up';
 import { readAuditDetails, writeAudits } from '../../storage/audit-records';
+import { writeFinding, type FindingTarget } from '../../storage/finding-records';
 import { readPreviousAudits, type PreviousAudit } from '../../storage/repeated-findings';
 import { assertAuditUnlocked } from '../pin/pin-guard';
 import { createChangeContext, type ServiceContext } from '../service-context';
@@ -33,19 +34,14 @@ function assertPreviousAuditsUnlocked(
   }
 }
 
-/**
- * The only way in which a service creates, changes or deletes audits, so that the PIN check and
- * the limits cover every change. `applyChange` receives the audits of `auditIds` that exist, and
- * returns those that exist afterwards.
- */
-export async function changeAudits(
+/** Returns `applyChange` with the PIN check and the limits around it. */
+async function guardChange(
   context: ServiceContext,
   auditIds: readonly string[],
   applyChange: (storedAudits: AuditData[], change: ChangeContext) => AuditData[],
-  deletedDraftId?: string,
-): Promise<AuditData[]> {
+): Promise<(storedAudits: AuditData[]) => AuditData[]> {
   const previousAudits = await readPreviousAudits(context.storage, auditIds);
-  function applyGuardedChange(storedAudits: AuditData[]): AuditData[] {
+  return (storedAudits) => {
     for (const { audit } of storedAudits) assertAuditUnlocked(context, audit);
     const change = createChangeContext(context);
     const audits = applyChange(storedAudits, change);
@@ -55,7 +51,21 @@ export async function changeAudits(
       assertWithinLimits(data);
       return updateAudit(data, { updatedAt: toTimestamp(change.epochMs) });
     });
-  }
+  };
+}
+
+/**
+ * Services create, change and delete audits only through this module, so that the PIN check and
+ * the limits cover every change. `applyChange` receives the audits of `auditIds` that exist, and
+ * returns those that exist afterwards.
+ */
+export async function changeAudits(
+  context: ServiceContext,
+  auditIds: readonly string[],
+  applyChange: (storedAudits: AuditData[], change: ChangeContext) => AuditData[],
+  deletedDraftId?: string,
+): Promise<AuditData[]> {
+  const applyGuardedChange = await guardChange(context, auditIds, applyChange);
   return writeAudits(context.storage, auditIds, applyGuardedChange, deletedDraftId);
 }
 
@@ -73,4 +83,22 @@ export async function changeAudit(
     deletedDraftId,
   );
   return requireAudit(data);
+}
+
+/**
+ * Like `changeAudit`, for a change to one finding or its responses, reviews and photos. To keep a
+ * save fast in a long audit, `applyChange` first receives only those records. It is called again
+ * with the whole audit if that is not enough; see `writeFinding`.
+ */
+export async function changeFinding(
+  context: ServiceContext,
+  target: FindingTarget,
+  applyChange: (data: AuditData, change: ChangeContext) => AuditData,
+): Promise<void> {
+  const { auditId, deletedDraftId } = target;
+  const applyGuardedChange = await guardChange(context, [auditId], ([stored], change) => [
+    applyChange(requireAudit(stored), change),
+  ]);
+  if (await writeFinding(context.storage, target, applyGuardedChange)) return;
+  await writeAudits(context.storage, [auditId], applyGuardedChange, deletedDraftId);
 }

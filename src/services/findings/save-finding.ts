@@ -1,6 +1,6 @@
 import { applyFindingEdit, type FindingEdit } from '../../domain/edit-findings';
 import { getDraftId } from '../../domain/records/draft';
-import { changeAudit } from '../audits/change-audit';
+import { changeFinding } from '../audits/change-audit';
 import type { ServiceContext } from '../service-context';
 
 /** Creates the finding `edit.input.id`, or changes it. Deletes its editor's draft. */
@@ -9,10 +9,7 @@ export async function saveFinding(
   auditId: string,
   edit: FindingEdit,
 ): Promise<void> {
-  await changeAudit(
-    context,
-    auditId,
-    (data, change) => applyFindingEdit(data, edit, change),
-    getDraftId('finding', edit.input.id),
-  );
+  const findingId = edit.input.id;
+  const target = { auditId, findingId, deletedDraftId: getDraftId('finding', findingId) };
+  await changeFinding(context, target, (data, change) => applyFindingEdit(data, edit, change));
 }

@@ -1,6 +1,6 @@
 import { applyResponseEdit, type ResponseEdit } from '../../domain/edit-response';
 import { getDraftId } from '../../domain/records/draft';
-import { changeAudit } from '../audits/change-audit';
+import { changeFinding } from '../audits/change-audit';
 import type { ServiceContext } from '../service-context';
 
 export async function saveResponse(
@@ -8,10 +8,7 @@ export async function saveResponse(
   auditId: string,
   edit: ResponseEdit,
 ): Promise<void> {
-  await changeAudit(
-    context,
-    auditId,
-    (data, change) => applyResponseEdit(data, edit, change),
-    getDraftId('response', edit.findingId),
-  );
+  const { findingId } = edit;
+  const target = { auditId, findingId, deletedDraftId: getDraftId('response', findingId) };
+  await changeFinding(context, target, (data, change) => applyResponseEdit(data, edit, change));
 }

@@ -1,6 +1,6 @@
 import { getDraftId } from '../../domain/records/draft';
 import { applyReview, type ReviewInput } from '../../domain/review-rules';
-import { changeAudit } from '../audits/change-audit';
+import { changeFinding } from '../audits/change-audit';
 import type { ServiceContext } from '../service-context';
 
 /** Records that the auditor verified the fix on site. */
@@ -9,11 +9,9 @@ export async function approveWithoutResponse(
   auditId: string,
   input: Pick<ReviewInput, 'findingId' | 'note' | 'photos'>,
 ): Promise<void> {
-  await changeAudit(
-    context,
-    auditId,
-    (data, change) =>
-      applyReview(data, { ...input, decision: 'approved', isVerifiedOnSite: true }, change),
-    getDraftId('verification', input.findingId),
+  const { findingId } = input;
+  const target = { auditId, findingId, deletedDraftId: getDraftId('verification', findingId) };
+  await changeFinding(context, target, (data, change) =>
+    applyReview(data, { ...input, decision: 'approved', isVerifiedOnSite: true }, change),
   );
 }

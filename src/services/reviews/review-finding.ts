@@ -1,6 +1,6 @@
 import { getDraftId } from '../../domain/records/draft';
 import { applyReview, type ReviewInput } from '../../domain/review-rules';
-import { changeAudit } from '../audits/change-audit';
+import { changeFinding } from '../audits/change-audit';
 import type { ServiceContext } from '../service-context';
 
 export interface ReviewFindingInput extends Pick<ReviewInput, 'findingId' | 'note' | 'photos'> {
@@ -12,10 +12,7 @@ export async function reviewFinding(
   auditId: string,
   input: ReviewFindingInput,
 ): Promise<void> {
-  await changeAudit(
-    context,
-    auditId,
-    (data, change) => applyReview(data, input, change),
-    getDraftId('review', input.findingId),
-  );
+  const { findingId } = input;
+  const target = { auditId, findingId, deletedDraftId: getDraftId('review', findingId) };
+  await changeFinding(context, target, (data, change) => applyReview(data, input, change));
 }
