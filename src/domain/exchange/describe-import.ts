@@ -30,7 +30,9 @@ function describeRequest(
       describeCount(summary.approvedCount, 'approved'),
       describeCount(summary.withdrawnCount, 'withdrawn'),
       describeCount(summary.flaggedCount, 'flagged for more work'),
-      !isClosed && describeCount(summary.unansweredCount, 'to answer'),
+      !isClosed &&
+        summary.unansweredCount !== summary.flaggedCount &&
+        describeCount(summary.unansweredCount, 'to answer'),
     ]),
     notices: omitFalse([
       summary.isOutdated && 'You already had a newer version of this audit, and it was kept.',

@@ -30,6 +30,7 @@ export function getMenuOptions(
     isDraft && actions.signOff,
     canSend('request') && (isNewlySigned(details) ? actions.sendRequest : actions.sendFlagged),
     canSend('resend') && actions.resend,
+    audit.roundNumber > 0 && actions.importResponse,
     isSigned && responses.length > 0 && actions.review,
     !isClosed &&
       step !== 'close' && { ...actions.close, disabledReason: getCloseDisabledReason(details) },

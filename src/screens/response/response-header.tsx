@@ -5,6 +5,7 @@ import { AuditStatusChip } from '../../components/status-chip';
 import { countAnswers } from '../../domain/answer-state';
 import type { AuditDetails } from '../../domain/audit-data';
 import { formatFindingCount, joinDetails } from '../../domain/text';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -12,7 +13,13 @@ import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { formatAnswerProgress } from './answer-labels';
 
-export function ResponseHeader({ details }: { details: AuditDetails }): ReactElement {
+interface ResponseHeaderProps {
+  details: AuditDetails;
+  /** Undefined if no finding needs an answer. */
+  onAnswerNext?: () => void;
+}
+
+export function ResponseHeader({ details, onAnswerNext }: ResponseHeaderProps): ReactElement {
   const { audit, profile } = details;
   const counts = countAnswers(details);
   const progressLabel = formatAnswerProgress(counts);
@@ -55,6 +62,13 @@ export function ResponseHeader({ details }: { details: AuditDetails }): ReactEle
               </Text>
             )}
           </>
+        )}
+        {onAnswerNext && (
+          <Button
+            label={counts.answeredCount === 0 ? 'Start answering' : 'Continue answering'}
+            icon="reply"
+            onPress={onAnswerNext}
+          />
         )}
       </Card>
     </>

@@ -5,7 +5,7 @@ import { FindingRow } from '../../components/finding-row';
 import { getAnswerState, type AnswerState } from '../../domain/answer-state';
 import type { AuditDetails } from '../../domain/audit-data';
 import { getFindingHistories, type FindingHistory } from '../../domain/finding-history';
-import { getSeverityLevel } from '../../domain/finding-state';
+import { getSeverityLevel, isOpen } from '../../domain/finding-state';
 import { groupPhotosByOwnerId } from '../../domain/owned-photos';
 import { toInlineLabel } from '../../domain/text';
 import type { ChipProps } from '../../ui/chip';
@@ -27,18 +27,31 @@ const answerChips: Record<AnswerState, ChipProps | false> = {
   sent: { label: 'Sent', icon: 'send', tone: 'info' },
 };
 
+function listOpenFirst(histories: readonly FindingHistory[]): FindingHistory[] {
+  return [
+    ...histories.filter(({ finding }) => isOpen(finding)),
+    ...histories.filter(({ finding }) => !isOpen(finding)),
+  ];
+}
+
 export function ResponseOverview({ details }: { details: AuditDetails }): ReactElement {
   const navigation = useNavigation();
   const showMenu = useResponseMenu(details);
   const [filter, setFilter] = useState<'all' | 'unanswered'>('all');
   const { audit, profile } = details;
-  const histories = useMemo(() => getFindingHistories(details), [details]);
+  const histories = useMemo(() => listOpenFirst(getFindingHistories(details)), [details]);
   const photosByOwnerId = useMemo(() => groupPhotosByOwnerId(details), [details]);
   const unansweredHistories = histories.filter(
     (history) => getAnswerState(history) === 'unanswered',
   );
   const hasFilter = audit.status !== 'closed' && histories.length > 0;
   const rows = hasFilter && filter === 'unanswered' ? unansweredHistories : histories;
+
+  const [firstUnanswered] = audit.status === 'closed' ? [] : unansweredHistories;
+
+  function openFinding(findingId: string): void {
+    navigation.dispatch(StackActions.push('Response', { auditId: audit.id, findingId }));
+  }
 
   function renderRow({
     item: history,
@@ -57,11 +70,7 @@ export function ResponseOverview({ details }: { details: AuditDetails }): ReactE
           thumbnailPath={photos[0]?.thumbnailPath ?? null}
           photoCount={photos.length}
           caption={finding.reviewState === 'flagged' ? finding.reviewNote : undefined}
-          onPress={() =>
-            navigation.dispatch(
-              StackActions.push('Response', { auditId: audit.id, findingId: finding.id }),
-            )
-          }
+          onPress={() => openFinding(finding.id)}
           chips={[answerChips[getAnswerState(history)]]}
         />
       </GroupItem>
@@ -81,7 +90,10 @@ export function ResponseOverview({ details }: { details: AuditDetails }): ReactE
         renderItem={renderRow}
         header={
           <>
-            <ResponseHeader details={details} />
+            <ResponseHeader
+              details={details}
+              onAnswerNext={firstUnanswered && (() => openFinding(firstUnanswered.finding.id))}
+            />
             {hasFilter && (
               <SegmentedControl
                 label="Show"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useImportBundle } from '../../components/bundles/use-import-bundle';
 import { useSendBundle } from '../../components/bundles/use-send-bundle';
 import { useExportSheet } from '../../components/export/use-export-sheet';
 import { useAuditLock } from '../../components/pin/use-audit-lock';
@@ -18,6 +19,7 @@ export function useResponseMenu(details: AuditDetails): () => Promise<void> {
   const { chooseOption } = useDialogs();
   const { menuOption, toggleLock, requestUnlock } = useAuditLock(details.audit);
   const sendBundle = useSendBundle();
+  const importBundle = useImportBundle();
   const showExportSheet = useExportSheet();
   const confirmDeletion = useDeleteAudit(details.audit);
   const auditId = details.audit.id;
@@ -59,6 +61,7 @@ export function useResponseMenu(details: AuditDetails): () => Promise<void> {
         icon: 'repeat',
         value: () => sendBundle(auditId, 'resend'),
       },
+      { label: 'Import bundle', icon: 'download', value: () => importBundle() },
       { label: 'Export', icon: 'share', value: () => showExportSheet(auditId) },
       {
         label: 'History',

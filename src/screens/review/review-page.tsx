@@ -44,7 +44,7 @@ export interface ReviewPageProps {
   onShowFinding: (findingId: string) => void;
 }
 
-/** Outlasts a double tap, whose second tap would otherwise decide the next finding unseen. */
+/** Shows the decision on its finding before the next one replaces it. */
 const advanceDelayMs = 450;
 
 export function ReviewPage({
@@ -81,12 +81,14 @@ export function ReviewPage({
       : `Approve ${histories.length - approvedCount} more to close the audit.`;
   const historyEntries = getHistoryEntries(history);
 
-  const showNextFinding = useEffectEvent(() =>
-    onShowFinding(findNextFindingId(histories, finding.id, isAwaitingReview) ?? finding.id),
-  );
+  function showNextFinding(): void {
+    onShowFinding(findNextFindingId(histories, finding.id, isAwaitingReview) ?? finding.id);
+  }
+
+  const advance = useEffectEvent(showNextFinding);
   useEffect(() => {
     if (!isAdvancing) return;
-    const timeout = setTimeout(() => showNextFinding(), advanceDelayMs);
+    const timeout = setTimeout(() => advance(), advanceDelayMs);
     return () => clearTimeout(timeout);
   }, [isAdvancing]);
 
@@ -120,6 +122,11 @@ export function ReviewPage({
 
   function getPrimaryButton(): ButtonProps {
     if (isReadyToClose) return { ...closeButton, icon: 'circle-check' };
+    if (isDecided && !isAdvancing) {
+      return histories.some(isAwaitingReview)
+        ? { label: 'Next response', icon: 'arrow-right', onPress: showNextFinding }
+        : { label: 'Done', icon: 'check', onPress: navigation.goBack };
+    }
     if (history.sentResponses.length === 0 && !isDecided) {
       const params = { auditId: audit.id, findingId: finding.id };
       return {
@@ -132,7 +139,7 @@ export function ReviewPage({
     return {
       label: isDecided ? 'Approved' : 'Approve',
       icon: 'check',
-      isDisabled: isBlocked || isDecided,
+      isDisabled: isBlocked,
       onPress: () => void saveDecision('approved'),
     };
   }
