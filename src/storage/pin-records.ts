@@ -9,6 +9,18 @@ export function readLockedAuditCount(storage: Storage): Promise<number> {
   );
 }
 
+/** `id` is that of a location or a contact. */
+export async function isUsedByLockedAudit(storage: Storage, id: string): Promise<boolean> {
+  const auditCount = await storage.runExclusive((database) =>
+    selectCount(
+      database,
+      'SELECT count(*) AS count FROM audits WHERE (locationId = ? OR contactId = ?) AND lockedByPin',
+      [id, id],
+    ),
+  );
+  return auditCount > 0;
+}
+
 /** One transaction, because an audit that stayed locked without a PIN could never be changed. */
 export async function deletePinAndLocks(storage: Storage): Promise<void> {
   await storage.runExclusive((database) =>

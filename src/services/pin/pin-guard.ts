@@ -1,5 +1,5 @@
 import type { Audit } from '../../domain/records/audit';
-import { readLockedAuditCount } from '../../storage/pin-records';
+import { isUsedByLockedAudit, readLockedAuditCount } from '../../storage/pin-records';
 import { readDeviceState } from '../../storage/settings-records';
 import type { ServiceContext } from '../service-context';
 
@@ -32,6 +32,7 @@ const deviceScopeReasons = {
   changePin: 'Enter the current PIN to choose a new one.',
   removePin: 'The PIN is needed to remove it.',
   severities: 'Locked audits use these severities.',
+  directory: 'A locked audit shows these details.',
   restoreBackup: 'Restoring replaces all data on this phone.',
   deleteBackup: 'The PIN is needed to delete a backup.',
   replaceOldestBackup: 'A new backup replaces the oldest one.',
@@ -52,4 +53,12 @@ export async function assertSeveritiesUnlocked(context: ServiceContext): Promise
   if ((await readLockedAuditCount(context.storage)) > 0) {
     await assertPinEntered(context, 'severities');
   }
+}
+
+/** Call before changing the location or contact `id`, which a locked audit may display. */
+export async function assertDirectoryRecordUnlocked(
+  context: ServiceContext,
+  id: string,
+): Promise<void> {
+  if (await isUsedByLockedAudit(context.storage, id)) await assertPinEntered(context, 'directory');
 }

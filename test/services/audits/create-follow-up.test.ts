@@ -331,3 +331,31 @@ describe('a finding that two follow-ups raised again in turn', () => {
     expect(await countOpenFindings()).toBe(1);
   });
 });
+
+describe('a chain of two follow-ups', () => {
+  async function seedChain() {
+    const seeded = await seedSignedFollowUp();
+    const { audit, findings } = await seeded.readFollowUp();
+    const input = { ...auditInputSchema.parse(audit), id: randomUUID() };
+    const decisions = new Map([[findings[0].id, repeat]]);
+    await createFollowUp(seeded.context, { previousAuditId: audit.id, input, decisions });
+    await seedSignature(seeded.phone, input.id);
+    return seeded;
+  }
+
+  it('counts the finding once after the middle audit is deleted', async () => {
+    const { context, followUpId, countOpenFindings } = await seedChain();
+
+    await deleteAudit(context, followUpId);
+
+    expect(await countOpenFindings()).toBe(1);
+  });
+
+  it('keeps the first finding superseded after the middle audit returns to draft', async () => {
+    const { phone, followUpId, readPrevious } = await seedChain();
+
+    await seedFinding(phone, followUpId);
+
+    expect((await readPrevious()).findings).toMatchObject([{ isSuperseded: true }]);
+  });
+});

@@ -5,6 +5,7 @@ import { closeAudit } from '../../../src/services/audits/close-audit';
 import { createFollowUp } from '../../../src/services/audits/create-follow-up';
 import { deleteAudit } from '../../../src/services/audits/delete-audit';
 import { reopenAudit } from '../../../src/services/audits/reopen-audit';
+import { saveLocation } from '../../../src/services/directory/save-location';
 import { shareAuditWorkbook } from '../../../src/services/exports/export-audit-workbook';
 import { changeDueDates } from '../../../src/services/findings/change-due-dates';
 import { deleteFinding } from '../../../src/services/findings/delete-finding';
@@ -154,4 +155,15 @@ describe('severities', () => {
 
     await expect(moveSeverity(context, severityIds.high, 0)).resolves.toBeUndefined();
   });
+});
+
+it("requires the PIN to rename a locked audit's location", async () => {
+  const phone = await startServices();
+  const auditId = await seedAudit(phone);
+  await setPin(phone.context, correctPin);
+  await lockAudit(phone.context, auditId);
+  const { audit } = await getAuditDetails(phone.context, auditId);
+  const location = { id: audit.locationId, name: 'Another site', address: '', notes: '' };
+
+  await expect(saveLocation(phone.context, location)).rejects.toThrow(PinRequiredError);
 });

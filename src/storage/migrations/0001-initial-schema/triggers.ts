@@ -15,12 +15,13 @@ BEGIN SELECT RAISE(ABORT, '${tableName}.auditId is immutable'); END;`,
 );
 
 // Only owned findings have a severityId. A received finding takes isSuperseded from its sender.
+// A repeat that is itself superseded keeps superseding, so that a chain has one open finding.
 // A closed audit is read-only, so its findings are updated only when it is reopened.
 const updateSuperseded = `
   UPDATE findings SET isSuperseded = EXISTS (
     SELECT 1 FROM findings AS repeats JOIN audits ON audits.id = repeats.auditId
     WHERE repeats.previousFindingId = findings.id AND repeats.withdrawnAt IS NULL
-      AND audits.origin = 'owned' AND audits.status != 'draft'
+      AND audits.origin = 'owned' AND (audits.status != 'draft' OR repeats.isSuperseded)
   ) WHERE +severityId IS NOT NULL
     AND (SELECT status FROM audits WHERE audits.id = findings.auditId) != 'closed' AND id`;
 
@@ -35,7 +36,15 @@ BEGIN ${updateSuperseded} IN (SELECT id FROM findings WHERE auditId = new.id); E
 
 CREATE TRIGGER supersedeOnRepeatDeletion AFTER DELETE ON findings
 WHEN old.previousFindingId IS NOT NULL
-BEGIN ${updateSuperseded} = old.previousFindingId; END;
+BEGIN
+  UPDATE findings SET previousFindingId = old.previousFindingId
+  WHERE previousFindingId = old.id AND +severityId IS NOT NULL;
+  ${updateSuperseded} = old.previousFindingId;
+END;
+
+CREATE TRIGGER supersedeAlongChain AFTER UPDATE OF isSuperseded ON findings
+WHEN new.previousFindingId IS NOT NULL AND old.isSuperseded != new.isSuperseded
+BEGIN ${updateSuperseded} = new.previousFindingId; END;
 `;
 
 // Lists the image files that may have no row, so that cleanup never scans the image directory.
