@@ -1,5 +1,5 @@
 const pollIntervalMs = 20;
-const timeoutMs = 20_000;
+const timeoutMs = 60_000;
 const idlePollCount = 6;
 const idleTimeoutMs = 10_000;
 

@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import type { FilePath } from '../../domain/file-path';
@@ -159,14 +160,16 @@ export function PhotoViewer({
           renderItem={(photo, photoIndex) => {
             const path = getShownPath(photo);
             return (
-              <PhotoPage
-                path={path}
-                photoSize={photo}
-                viewportSize={viewportSize}
-                label={`${path === photo.filePath ? 'Photo' : 'Annotated photo'} ${photoIndex + 1}`}
-                isMissing={missingPaths.includes(path)}
-                onError={() => setMissingPaths((paths) => [...paths, path])}
-              />
+              <View aria-hidden={photoIndex !== index}>
+                <PhotoPage
+                  path={path}
+                  photoSize={photo}
+                  viewportSize={viewportSize}
+                  label={`${path === photo.filePath ? 'Photo' : 'Annotated photo'} ${photoIndex + 1}`}
+                  isMissing={missingPaths.includes(path)}
+                  onError={() => setMissingPaths((paths) => [...paths, path])}
+                />
+              </View>
             );
           }}
         />
