@@ -30,7 +30,7 @@ export function Dialog({ title, message, tone, actions, children }: DialogProps)
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}
+          contentContainerStyle={[styles.body, !!actions && styles.bodyAboveActions]}
         >
           {tone && <IconTile icon={toneIcons[tone]} tone={tone} size={48} />}
           <Text variant="title" isHeading>
@@ -68,5 +68,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   body: { gap: spacing.md, padding: spacing.xl },
-  actions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  bodyAboveActions: { paddingBottom: spacing.md },
+  actions: { padding: spacing.xl, paddingTop: spacing.md },
 }));

@@ -35,7 +35,7 @@ export function CompactHeader({
 }: ScreenHeaderProps): ReactElement {
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
-    <Row gap="xs" justify="space-between" style={styles.header}>
+    <Row justify="space-between" style={styles.header}>
       <Row gap="none" style={[styles.leading, { width: actionsWidth }]}>
         {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
         {onClose && <IconButton icon="x" label="Close" onPress={onClose} />}

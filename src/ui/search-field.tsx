@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Row } from './stack';
@@ -14,9 +14,13 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
+/** Above this fontScale, `label` is too wide for the field. */
+const maxFontScaleForLabel = 1.3;
+
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const { scheme, colors } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Row style={[styles.field, isFocused && styles.focused]}>
@@ -25,7 +29,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         {...inputProps}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={fontScale > maxFontScaleForLabel ? 'Search' : label}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}

@@ -32,7 +32,7 @@ function Bar(props: { count: number; height: number; color: string }): ReactElem
   const { colors } = useTheme();
   return (
     <Stack gap="none" align="center">
-      <Text variant="caption" color="secondary">
+      <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
         {count}
       </Text>
       <View style={[styles.bar, { height, backgroundColor: count > 0 ? color : colors.divider }]} />
