@@ -48,7 +48,7 @@ export async function seedOwnedAudits(
     title: 'Crushing plant walkdown',
     auditDate: '2027-01-06',
     site: sites.quay,
-    sampleIndexes: [0, 1, 3],
+    sampleIndexes: [0, 1, 2, 3, 5],
   });
   await sendRequest(environment, auditee, respondedAudit.auditId);
   environment.setTime('2027-01-10T09:12');
