@@ -11,7 +11,10 @@ export interface SqlFragment {
 /** The local calendar date on which a closed finding was approved. */
 export const closedDateSql = "date(findings.reviewedAt, 'localtime')";
 export const senderLocationNameSql = "json_extract(audits.senderProfile, '$.location.name')";
-export const isClosedOnTimeSql = `(findings.dueDate IS NULL OR ${closedDateSql} <= findings.dueDate)`;
+
+export function createOnTimeSql(closedDate: string, dueDate: string): string {
+  return `(${dueDate} IS NULL OR ${closedDate} <= ${dueDate})`;
+}
 
 const isOpenSql = "findings.reviewState != 'approved' AND audits.status != 'closed'";
 const isClosedSql = "findings.reviewState = 'approved' AND findings.reviewedAt IS NOT NULL";
@@ -19,7 +22,7 @@ const isClosedSql = "findings.reviewState = 'approved' AND findings.reviewedAt I
 const stateConditions = {
   open: isOpenSql,
   closed: isClosedSql,
-  closedOnTime: `${isClosedSql} AND ${isClosedOnTimeSql}`,
+  closedOnTime: `${isClosedSql} AND ${createOnTimeSql(closedDateSql, 'findings.dueDate')}`,
 };
 
 // Revision 0 is a received finding whose content has not arrived.

@@ -5,8 +5,8 @@ import type { NamedLocation } from '../domain/finding-filter';
 import { getMedian, getPercentage, sumCounts, type Frequency } from '../domain/frequency-table';
 import { createInsightFilters, getChartMonths, type InsightScope } from '../domain/insight-filters';
 import type { SeverityLevel } from '../domain/records/severity';
+import { readClosedCounts } from './closed-counts';
 import { readFrequencies, readLocationCounts, readSeverityCounts } from './finding-counts';
-import { closedDateSql } from './finding-filter-sql';
 import { readFindingCount } from './finding-list';
 import type { Storage } from './storage';
 
@@ -34,8 +34,6 @@ export interface Insights {
 }
 
 const raisedMonthSql = 'substr(audits.auditDate, 1, 7)';
-const closedMonthSql = `substr(${closedDateSql}, 1, 7)`;
-const daysToCloseSql = `max(0, julianday(${closedDateSql}) - julianday(audits.auditDate))`;
 
 /** The frequencies have `YYYY-MM` values. All time starts at the first month with a finding. */
 function createMonthCounts(
@@ -57,13 +55,11 @@ function createMonthCounts(
 }
 
 export async function readInsights(storage: Storage, scope: InsightScope): Promise<Insights> {
-  const { open, overdue, raised, closed, closedOnTime } = createInsightFilters(scope);
+  const { open, overdue, raised, closed } = createInsightFilters(scope);
   const raisedMonths = await readFrequencies(storage, raised, raisedMonthSql, z.string());
-  const closedMonths = await readFrequencies(storage, closed, closedMonthSql, z.string());
   const hazardCodes = await readFrequencies(storage, raised, 'findings.hazardCode', z.string());
-  const daysToClose = await readFrequencies(storage, closed, daysToCloseSql, z.number());
+  const { closedMonths, daysToClose, closedOnTimeCount } = await readClosedCounts(storage, closed);
   const closedCount = sumCounts(closedMonths);
-  const closedOnTimeCount = await readFindingCount(storage, closedOnTime);
   return {
     scope,
     openCount: await readFindingCount(storage, open),
