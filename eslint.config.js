@@ -3,24 +3,24 @@ const importPlugin = require('eslint-plugin-import');
 const reactHooks = require('eslint-plugin-react-hooks');
 const typescriptEslint = require('typescript-eslint');
 
-const ROUTES = 'navigation/routes.ts';
-const DATA_LAYERS = ['services', 'storage', 'formats', 'domain', 'platform'];
+const routesPath = 'navigation/routes.ts';
+const dataLayers = ['services', 'storage', 'formats', 'domain', 'platform'];
 
 /** What each directory of `src/` may import, besides itself. */
-const LAYER_DEPENDENCIES = {
+const layerDependencies = {
   domain: [],
   ui: [],
   platform: ['domain'],
   storage: ['domain', 'platform'],
   formats: ['domain', 'platform'],
   services: ['storage', 'formats', 'domain', 'platform'],
-  hooks: [...DATA_LAYERS, 'ui', ROUTES],
-  components: ['hooks', ...DATA_LAYERS, 'ui', ROUTES],
-  screens: ['components', 'hooks', ...DATA_LAYERS, 'ui', ROUTES],
+  hooks: [...dataLayers, 'ui', routesPath],
+  components: ['hooks', ...dataLayers, 'ui', routesPath],
+  screens: ['components', 'hooks', ...dataLayers, 'ui', routesPath],
 };
 
 const importZones = [
-  ...Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]) => ({
+  ...Object.entries(layerDependencies).map(([layer, dependencies]) => ({
     target: `src/${layer}`,
     from: 'src',
     except: [layer, ...dependencies],
@@ -38,7 +38,7 @@ const importZones = [
   },
 ];
 
-const NATIVE_SERVICE_IMPORTS = {
+const nativeServiceImports = {
   regex: [
     '^expo(/|$)',
     '^expo-(?!(image|font|status-bar)(/|$))',
@@ -49,15 +49,15 @@ const NATIVE_SERVICE_IMPORTS = {
   message: 'Native service modules belong in src/platform/phone.',
 };
 
-const TINYBASE_IMPORTS = { regex: '^tinybase', message: 'TinyBase belongs in src/storage.' };
+const tinybaseImports = { regex: '^tinybase', message: 'TinyBase belongs in src/storage.' };
 
-const LUCIDE_BARREL_IMPORTS = {
+const lucideBarrelImports = {
   regex: '^lucide-react-native(/icons)?$',
   allowTypeImports: true,
   message: 'The barrel adds 2.7 MB. Import from lucide-react-native/icons/<name>.',
 };
 
-const NON_PHONE_IMPORTS = {
+const nonPhoneImports = {
   regex: '^(node:|react-dom|react-native-web)',
   message: 'This module does not exist on a phone.',
 };
@@ -67,14 +67,14 @@ function restrictImports(...patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { paths: [alert], patterns: [LUCIDE_BARREL_IMPORTS, NON_PHONE_IMPORTS, ...patterns] },
+      { paths: [alert], patterns: [lucideBarrelImports, nonPhoneImports, ...patterns] },
     ],
   };
 }
 
-const HERMES_MESSAGE = 'Hermes does not implement this.';
+const hermesMessage = 'Hermes does not implement this.';
 
-const RESTRICTED_GLOBALS = [
+const restrictedGlobals = [
   {
     names: 'fetch XMLHttpRequest WebSocket EventSource',
     message: 'The app never uses the network.',
@@ -85,10 +85,10 @@ const RESTRICTED_GLOBALS = [
       'confirm prompt DOMParser HTMLElement Worker crypto Buffer',
     message: 'This browser or Node global does not exist on a phone.',
   },
-  { names: 'WebAssembly SharedArrayBuffer Atomics Temporal Iterator', message: HERMES_MESSAGE },
+  { names: 'WebAssembly SharedArrayBuffer Atomics Temporal Iterator', message: hermesMessage },
 ].flatMap(({ names, message }) => names.split(' ').map((name) => ({ name, message })));
 
-const MISSING_HERMES_MEMBERS = [
+const missingHermesMembers = [
   'toSorted',
   'toBase64',
   'toHex',
@@ -100,23 +100,23 @@ const MISSING_HERMES_MEMBERS = [
   'Uint8Array.fromHex',
 ].map((name) => {
   const [property, object] = name.split('.').reverse();
-  return { ...(object && { object }), property, message: HERMES_MESSAGE };
+  return { ...(object && { object }), property, message: hermesMessage };
 });
 
-const HERMES_INTL_MEMBERS = {
+const hermesIntlMembers = {
   object: 'Intl',
   allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
-  message: HERMES_MESSAGE,
+  message: hermesMessage,
 };
 
-const UNICODE_SETS_REGEX = { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE };
+const unicodeSetsRegex = { selector: 'Literal[regex.flags=/v/]', message: hermesMessage };
 
-const EMPTY_CATCH = {
+const emptyCatch = {
   selector: 'CatchClause > BlockStatement[body.length=0]',
   message: 'Handle or rethrow the error.',
 };
 
-const DISABLED_TESTS = [
+const disabledTests = [
   'MemberExpression[object.name=/^(it|test|describe)$/][property.name=/^(only|skip|todo|fixme)$/]',
   'MemberExpression[object.property.name=/^(describe|concurrent)$/][property.name=/^(only|skip|fixme)$/]',
   'CallExpression[callee.name=/^(fit|fdescribe|xit|xtest|xdescribe)$/]',
@@ -138,7 +138,7 @@ module.exports = defineConfig([
       eqeqeq: 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-debugger': 'error',
-      'no-restricted-syntax': ['error', EMPTY_CATCH, ...DISABLED_TESTS],
+      'no-restricted-syntax': ['error', emptyCatch, ...disabledTests],
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
     },
@@ -157,15 +157,15 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}', 'index.ts'],
     rules: {
-      'no-restricted-globals': ['error', { globals: RESTRICTED_GLOBALS, checkGlobalObject: true }],
-      'no-restricted-properties': ['error', ...MISSING_HERMES_MEMBERS, HERMES_INTL_MEMBERS],
-      'no-restricted-syntax': ['error', EMPTY_CATCH, UNICODE_SETS_REGEX],
+      'no-restricted-globals': ['error', { globals: restrictedGlobals, checkGlobalObject: true }],
+      'no-restricted-properties': ['error', ...missingHermesMembers, hermesIntlMembers],
+      'no-restricted-syntax': ['error', emptyCatch, unicodeSetsRegex],
     },
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    rules: restrictImports(NATIVE_SERVICE_IMPORTS, TINYBASE_IMPORTS),
+    rules: restrictImports(nativeServiceImports, tinybaseImports),
   },
-  { files: ['src/storage/**/*.ts'], rules: restrictImports(NATIVE_SERVICE_IMPORTS) },
-  { files: ['src/platform/phone/**/*.{ts,tsx}'], rules: restrictImports(TINYBASE_IMPORTS) },
+  { files: ['src/storage/**/*.ts'], rules: restrictImports(nativeServiceImports) },
+  { files: ['src/platform/phone/**/*.{ts,tsx}'], rules: restrictImports(tinybaseImports) },
 ]);

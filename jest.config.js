@@ -4,7 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // Workers inherit the variable. Set TZ to run the suite in another time zone.
 process.env.TZ ??= 'UTC';
 
-const ESM_PACKAGE_PREFIXES = [
+const esmPackagePrefixes = [
   '@expo',
   '@react-native',
   '@react-navigation',
@@ -22,7 +22,7 @@ const ESM_PACKAGE_PREFIXES = [
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [
-    `/node_modules/(?!${ESM_PACKAGE_PREFIXES.join('|')})`,
+    `/node_modules/(?!${esmPackagePrefixes.join('|')})`,
     // Babel loads these two itself, so transforming them would be re-entrant.
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',

@@ -2,7 +2,7 @@ import { databasePath } from '../src/storage/storage';
 import { renderApp } from './support/render-app';
 import { createTestDevice } from './support/test-device';
 
-const ERROR_TITLE = 'Your audits could not be opened';
+const errorTitle = 'Your audits could not be opened';
 
 describe('App start-up', () => {
   it('opens on the Audits tab', async () => {
@@ -28,14 +28,14 @@ describe('App start-up', () => {
     const app = await renderApp(device);
     await app.restart();
 
-    expect(await app.findByText(ERROR_TITLE)).toBeOnTheScreen();
+    expect(await app.findByText(errorTitle)).toBeOnTheScreen();
     expect(device.fileSystem.readFile(databasePath)).toEqual(corruptBytes);
   });
 
   it('opens on retry once the disk has free space', async () => {
     const device = await createTestDevice({ freeBytes: 0 });
     const app = await renderApp(device);
-    await app.findByText(ERROR_TITLE);
+    await app.findByText(errorTitle);
     device.fileSystem.setFreeBytes(100_000_000);
 
     await app.press('Try again');

@@ -2,7 +2,7 @@ import type { FilePath } from '../../src/domain/file-path';
 import type { ExternalFile, FileSystem } from '../../src/platform/file-system';
 import { readFile } from './read-file';
 
-export function createBlob(bytes: Uint8Array, type = ''): Blob {
+function createBlob(bytes: Uint8Array, type = ''): Blob {
   return new Blob([bytes.slice()], { type });
 }
 

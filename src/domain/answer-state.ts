@@ -9,7 +9,7 @@ import type { Signature } from './records/signature';
 export type AnswerState = 'notRequired' | 'notReceived' | 'unanswered' | 'unsent' | 'sent';
 
 /** False if the finding was edited or flagged after `response` was written. */
-export function isCurrentAnswer(response: FindingResponse, history: FindingHistory): boolean {
+function isCurrentAnswer(response: FindingResponse, history: FindingHistory): boolean {
   const { finding, reviews } = history;
   if (response.note === '' || response.findingRevision < finding.revision) return false;
   const latestReview = reviews.at(-1);

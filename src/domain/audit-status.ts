@@ -29,7 +29,7 @@ export function isEditable(audit: Audit): boolean {
   return audit.origin === 'owned' && audit.status !== 'closed';
 }
 
-export function assertOwned(audit: Audit): void {
+function assertOwned(audit: Audit): void {
   if (audit.origin === 'owned') return;
   throw new UserFacingError('This audit is read-only', 'Only its auditor can change it.');
 }
@@ -59,7 +59,7 @@ export function canClose(data: AuditData): boolean {
   return isEditable(audit) && audit.auditorSignatureId !== null && !findings.some(isOpen);
 }
 
-export function appendStatusEvent(
+function appendStatusEvent(
   data: AuditData,
   kind: StatusEvent['kind'],
   { epochMs, createId }: ChangeContext,

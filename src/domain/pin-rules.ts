@@ -4,7 +4,7 @@ import type { DeviceState } from './records/device-state';
 export const minPinLength = 4;
 export const maxPinLength = 6;
 export const maxPinFailureCount = 5;
-export const lockoutDurationMs = 60_000;
+const lockoutDurationMs = 60_000;
 
 export type PinAttempts = Pick<DeviceState, 'pinFailureCount' | 'pinLockoutEndsAt'>;
 

@@ -10,10 +10,7 @@ import type { RowSelection } from './table-persister';
 import { auditChildTableNames } from './tables';
 import { runWriteTransaction, selectById, type WriteScope } from './write-transaction';
 
-export async function selectAuditData(
-  database: Database,
-  auditId: string,
-): Promise<AuditData | null> {
+async function selectAuditData(database: Database, auditId: string): Promise<AuditData | null> {
   const [audit] = await selectRecords(database, 'audits', 'WHERE id = ?', [auditId]);
   if (!audit) return null;
   const where = 'WHERE auditId = ? ORDER BY';

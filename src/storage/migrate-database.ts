@@ -10,7 +10,7 @@ const migrations: readonly string[] = [initialSchemaSql];
 
 export const schemaVersion = migrations.length;
 
-export class NewerDatabaseError extends UserFacingError {
+class NewerDatabaseError extends UserFacingError {
   constructor() {
     super(
       'Update the app to continue',

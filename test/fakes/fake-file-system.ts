@@ -1,8 +1,8 @@
 import type { FilePath } from '../../src/domain/file-path';
 import type { ExternalFile, FileSystem } from '../../src/platform/file-system';
 
-const ROOT_DIRECTORIES = ['documents', 'cache'];
-const DEFAULT_CAPACITY_BYTES = 8 * 1024 ** 3;
+const rootDirectories = ['documents', 'cache'];
+const defaultCapacityBytes = 8 * 1024 ** 3;
 
 /** Holds appended chunks separately, so that appending does not copy the file. */
 interface StoredFile {
@@ -27,9 +27,9 @@ export class FakeFileSystem implements FileSystem {
   largestReadBytes = 0;
   largestWriteBytes = 0;
 
-  private capacityBytes = DEFAULT_CAPACITY_BYTES;
+  private capacityBytes = defaultCapacityBytes;
   private usedBytes = 0;
-  private readonly directories = new Set(ROOT_DIRECTORIES);
+  private readonly directories = new Set(rootDirectories);
   private readonly files = new Map<FilePath, StoredFile>();
   private readonly externalFiles = new Map<string, Uint8Array>();
 
@@ -151,11 +151,11 @@ export class FakeFileSystem implements FileSystem {
   /** Runs `operation` without the capacity limit, and without recording its reads and writes. */
   async runUnmetered<Result>(operation: () => Promise<Result>) {
     const { largestReadBytes, largestWriteBytes } = this;
-    this.capacityBytes += DEFAULT_CAPACITY_BYTES;
+    this.capacityBytes += defaultCapacityBytes;
     try {
       return await operation();
     } finally {
-      this.capacityBytes = Math.max(this.usedBytes, this.capacityBytes - DEFAULT_CAPACITY_BYTES);
+      this.capacityBytes = Math.max(this.usedBytes, this.capacityBytes - defaultCapacityBytes);
       this.largestReadBytes = largestReadBytes;
       this.largestWriteBytes = largestWriteBytes;
     }

@@ -6,7 +6,7 @@ import type {
 } from '../../src/platform/notifications';
 import { EventQueue } from '../support/event-queue';
 
-const MAX_PENDING_COUNT = 64;
+const maxPendingCount = 64;
 
 /** Rejects what iOS would drop silently: a past trigger and a 65th pending notification. */
 export class FakeNotificationScheduler implements NotificationScheduler {
@@ -44,8 +44,8 @@ export class FakeNotificationScheduler implements NotificationScheduler {
     if (!(fireAtMs > this.clock.getEpochMs())) {
       throw new Error(`fireAtMs ${fireAtMs} of notification ${id} is not in the future`);
     }
-    if (this.getPending().filter((pending) => pending.id !== id).length >= MAX_PENDING_COUNT) {
-      throw new Error(`Notification ${id} exceeds the limit of ${MAX_PENDING_COUNT} pending`);
+    if (this.getPending().filter((pending) => pending.id !== id).length >= maxPendingCount) {
+      throw new Error(`Notification ${id} exceeds the limit of ${maxPendingCount} pending`);
     }
     this.notifications.set(id, { ...notification });
   }

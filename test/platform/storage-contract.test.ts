@@ -1,17 +1,17 @@
 import { createTestDevice } from '../support/test-device';
 
-const BYTES = Uint8Array.of(1, 2, 3, 4);
-const DATABASE_PATH = 'documents/test.db';
+const sampleBytes = Uint8Array.of(1, 2, 3, 4);
+const databasePath = 'documents/test.db';
 
 async function createDeviceWithFile() {
   const device = await createTestDevice();
-  await device.platform.fileSystem.appendBytes('cache/source.bin', BYTES);
+  await device.platform.fileSystem.appendBytes('cache/source.bin', sampleBytes);
   return { device, ...device.platform };
 }
 
 async function createDeviceWithTable() {
   const device = await createTestDevice();
-  const database = await device.platform.databaseDriver.openDatabase(DATABASE_PATH);
+  const database = await device.platform.databaseDriver.openDatabase(databasePath);
   await database.executeScript('CREATE TABLE items (value); INSERT INTO items VALUES (1)');
   return { device, database };
 }
@@ -27,12 +27,14 @@ describe('FileSystem', () => {
   it('rejects a write to a missing directory', async () => {
     const { fileSystem } = await createDeviceWithFile();
 
-    await expect(fileSystem.appendBytes('cache/missing/a.bin', BYTES)).rejects.toThrow('ENOENT');
+    await expect(fileSystem.appendBytes('cache/missing/a.bin', sampleBytes)).rejects.toThrow(
+      'ENOENT',
+    );
   });
 
   it.each(['copyFile', 'moveFile'] as const)('rejects %s onto an existing file', async (method) => {
     const { fileSystem } = await createDeviceWithFile();
-    await fileSystem.appendBytes('cache/target.bin', BYTES);
+    await fileSystem.appendBytes('cache/target.bin', sampleBytes);
 
     await expect(fileSystem[method]('cache/source.bin', 'cache/target.bin')).rejects.toThrow(
       'EEXIST',
@@ -41,9 +43,9 @@ describe('FileSystem', () => {
 
   it('rejects a write beyond the free space', async () => {
     const { device, fileSystem } = await createDeviceWithFile();
-    device.fileSystem.setFreeBytes(BYTES.length - 1);
+    device.fileSystem.setFreeBytes(sampleBytes.length - 1);
 
-    await expect(fileSystem.appendBytes('cache/target.bin', BYTES)).rejects.toThrow('ENOSPC');
+    await expect(fileSystem.appendBytes('cache/target.bin', sampleBytes)).rejects.toThrow('ENOSPC');
   });
 
   it('deletes a directory with its contents', async () => {
@@ -85,7 +87,7 @@ describe('Database', () => {
 
     const { databaseDriver } = await device.restart();
 
-    const reopenedDatabase = await databaseDriver.openDatabase(DATABASE_PATH);
+    const reopenedDatabase = await databaseDriver.openDatabase(databasePath);
     expect(await reopenedDatabase.query('SELECT value FROM items')).toEqual([{ value: 1 }]);
   });
 });
@@ -98,7 +100,7 @@ describe('Archiver', () => {
 
     await archiver.extractArchive('cache/archive.zip', 'cache/output');
 
-    expect(device.fileSystem.readFile('cache/output/source.bin')).toEqual(BYTES);
+    expect(device.fileSystem.readFile('cache/output/source.bin')).toEqual(sampleBytes);
   });
 
   it('rejects a file that is not an archive', async () => {
@@ -116,7 +118,7 @@ describe('injected faults', () => {
     const results = await Promise.allSettled([
       database.query('INSERT INTO items VALUES (2)'),
       database.query('INSERT INTO items VALUES (3)'),
-      device.platform.fileSystem.appendBytes('cache/target.bin', BYTES),
+      device.platform.fileSystem.appendBytes('cache/target.bin', sampleBytes),
     ]);
 
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'rejected']);

@@ -8,12 +8,12 @@ import { createDiskFullError, type FakeFileSystem } from '../fakes/fake-file-sys
 import type { AppProcess } from './app-process';
 import type { FaultInjector, OperationKind } from './fault-injector';
 
-const WRITE_STATEMENT = /(^|;)\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/i;
-const CLEANUP_STATEMENT = /^\s*(ROLLBACK|DETACH)\b/i;
+const writeStatementPattern = /(^|;)\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP|VACUUM)\b/i;
+const cleanupStatementPattern = /^\s*(ROLLBACK|DETACH)\b/i;
 
 function classifyStatement(sql: string): OperationKind {
-  if (CLEANUP_STATEMENT.test(sql)) return 'cleanup';
-  return WRITE_STATEMENT.test(sql) ? 'write' : 'other';
+  if (cleanupStatementPattern.test(sql)) return 'cleanup';
+  return writeStatementPattern.test(sql) ? 'write' : 'other';
 }
 
 interface ProcessStorageOptions {

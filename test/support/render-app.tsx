@@ -5,7 +5,7 @@ import { App } from '../../src/app';
 import { setHostedApp } from './app-host';
 import type { TestDevice } from './test-device';
 
-const PRESSABLE_ROLES = /^(button|checkbox|combobox|link|menuitem|radio|switch|tab)$/;
+const pressableRolePattern = /^(button|checkbox|combobox|link|menuitem|radio|switch|tab)$/;
 
 const renderedDevices: TestDevice[] = [];
 
@@ -35,7 +35,7 @@ export async function renderApp(device: TestDevice) {
     device,
 
     /** Waits until exactly one enabled control has this accessible name, then presses it. */
-    async press(name: string | RegExp, role: string | RegExp = PRESSABLE_ROLES) {
+    async press(name: string | RegExp, role: string | RegExp = pressableRolePattern) {
       const control = await waitFor(() => queries.getByRole(role, { name, disabled: false }));
       await fireEventAsync.press(control);
     },

@@ -6,7 +6,7 @@ import type { ViewCaptureOptions } from '../../src/platform/images';
 import { createDatePickerStandIn } from './date-picker-stand-in';
 import { EventQueue } from './event-queue';
 
-const EMPTY_PDF = [
+const emptyPdf = [
   '%PDF-1.4',
   '1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj',
   '2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj',
@@ -39,7 +39,7 @@ export class SystemUi {
   colorScheme: 'system' | 'light' | 'dark' = 'system';
 
   /** Returns the bytes of the printed file. Replace it to print differently, fail or hang. */
-  renderPdf: (options: PrintOptions) => Promise<Uint8Array> = async () => Buffer.from(EMPTY_PDF);
+  renderPdf: (options: PrintOptions) => Promise<Uint8Array> = async () => Buffer.from(emptyPdf);
 
   readonly cameraAnswers: PhotoPickerAnswer[] = [];
   readonly galleryAnswers: PhotoPickerAnswer[] = [];

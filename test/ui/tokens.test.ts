@@ -1,7 +1,7 @@
 import { themes } from '../../src/ui/tokens';
 
-const MIN_TEXT_CONTRAST = 7;
-const MIN_GRAPHIC_CONTRAST = 3;
+const minTextContrast = 7;
+const minGraphicContrast = 3;
 
 /** Relative luminance of a #RRGGBB color, as defined by WCAG 2. */
 function getLuminance(color: string) {
@@ -21,29 +21,29 @@ describe.each(Object.values(themes))('$scheme theme', ({ colors, tones, severity
   describe.each(['background', 'surface'] as const)('on the %s', (backgroundName) => {
     it.each(['text', 'secondaryText', 'accent'] as const)('gives %s a contrast of 7', (name) => {
       expect(getContrast(colors[name], colors[backgroundName])).toBeGreaterThanOrEqual(
-        MIN_TEXT_CONTRAST,
+        minTextContrast,
       );
     });
 
     it.each(Object.entries(tones))('gives %s text a contrast of 7', (_name, tone) => {
       expect(getContrast(tone.text, colors[backgroundName])).toBeGreaterThanOrEqual(
-        MIN_TEXT_CONTRAST,
+        minTextContrast,
       );
     });
   });
 
   it.each(Object.entries(tones))('gives %s text a contrast of 7 on its fill', (_name, tone) => {
-    expect(getContrast(tone.text, tone.fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(getContrast(tone.text, tone.fill)).toBeGreaterThanOrEqual(minTextContrast);
   });
 
   it('gives the text of a filled button a contrast of 7', () => {
-    expect(getContrast(colors.onAccent, colors.accent)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(getContrast(colors.onAccent, colors.accent)).toBeGreaterThanOrEqual(minTextContrast);
   });
 
   it.each(Object.entries({ controlBorder: colors.controlBorder, ...severity, ...chart }))(
     'gives the %s graphic color a contrast of 3 on the surface',
     (_name, color) => {
-      expect(getContrast(color, colors.surface)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+      expect(getContrast(color, colors.surface)).toBeGreaterThanOrEqual(minGraphicContrast);
     },
   );
 });

@@ -15,7 +15,7 @@ export const roundNumberSchema = z.int().nonnegative();
 /** Null means no reminder. */
 export const reminderDaysSchema = z.int().min(0).max(maxReminderDays).nullable();
 
-export function isImagePath(value: unknown): value is FilePath {
+function isImagePath(value: unknown): value is FilePath {
   return typeof value === 'string' && imagePathPattern.test(value);
 }
 

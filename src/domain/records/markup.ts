@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { maxTextLengths } from '../limits';
 import { createTextSchema } from './fields';
 
-export const markupColors = ['red', 'yellow', 'white'] as const;
+const markupColors = ['red', 'yellow', 'white'] as const;
 
 const colorSchema = z.enum(markupColors);
 /** In pixels of the photo, from its top left corner. */

@@ -33,5 +33,4 @@ export const settingsSchema = z.object({
   suggestsOshaCodes: z.boolean(),
 });
 
-export type ReportHeadings = z.infer<typeof reportHeadingsSchema>;
 export type Settings = z.infer<typeof settingsSchema>;

@@ -6,7 +6,7 @@ export const cacheUri = 'file:///data/My%20App/cache';
 
 /** Contents by URI. */
 export const nativeFiles = new Map<string, Uint8Array>();
-export const nativeDirectories = new Set<string>();
+const nativeDirectories = new Set<string>();
 
 function getContents(uri: string) {
   const contents = nativeFiles.get(uri);
