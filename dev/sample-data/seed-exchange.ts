@@ -5,7 +5,7 @@ import type { SendPurpose } from '../../src/domain/exchange/send-availability';
 import { getFindingHistories } from '../../src/domain/finding-history';
 import type { ExternalFile } from '../../src/platform/file-system';
 import { getAuditDetails } from '../../src/services/audits/change-audit';
-import { exportBundle } from '../../src/services/bundles/export-bundle';
+import { bundleExportsByPurpose } from '../../src/services/bundles/export-bundle';
 import { importBundle } from '../../src/services/bundles/import-bundle';
 import { createPhoto } from '../../src/services/photos/create-photo';
 import { saveResponse } from '../../src/services/responses/save-response';
@@ -28,7 +28,7 @@ export async function exportBundleFile(
   if (purpose === 'response' || purpose === 'progress') {
     await seedSignature(device.context, auditId, 'auditee');
   }
-  const { path } = await exportBundle(device.context, auditId, purpose);
+  const { path } = await bundleExportsByPurpose[purpose](device.context, auditId);
   return device.exportFile(path);
 }
 

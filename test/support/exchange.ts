@@ -3,7 +3,7 @@ import type { ResponseEdit } from '../../src/domain/edit-response';
 import type { SendPurpose } from '../../src/domain/exchange/send-availability';
 import { getFindingHistories } from '../../src/domain/finding-history';
 import { getAuditDetails } from '../../src/services/audits/change-audit';
-import { exportBundle } from '../../src/services/bundles/export-bundle';
+import { bundleExportsByPurpose } from '../../src/services/bundles/export-bundle';
 import { importBundle, type ImportOptions } from '../../src/services/bundles/import-bundle';
 import type { BundleExportOptions } from '../../src/services/bundles/measure-bundle';
 import { saveResponse } from '../../src/services/responses/save-response';
@@ -17,7 +17,7 @@ export async function exportBundleBytes(
   purpose: SendPurpose = 'request',
   options?: BundleExportOptions,
 ) {
-  const { path } = await exportBundle(context, auditId, purpose, options);
+  const { path } = await bundleExportsByPurpose[purpose](context, auditId, options);
   return device.fileSystem.readFile(path);
 }
 

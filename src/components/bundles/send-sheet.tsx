@@ -6,7 +6,7 @@ import { formatByteSize, formatCount, formatFindingCount, joinDetails } from '..
 import { useAction } from '../../hooks/use-action';
 import { useBundlePlan } from '../../hooks/use-bundle-plan';
 import { useProgressDialog } from '../../hooks/use-progress-dialog';
-import { exportBundle } from '../../services/bundles/export-bundle';
+import { bundleExportsByPurpose } from '../../services/bundles/export-bundle';
 import type { BundlePlan } from '../../services/bundles/plan-bundle';
 import { shareBundle } from '../../services/bundles/share-bundle';
 import { Banner } from '../../ui/banner';
@@ -55,7 +55,7 @@ export function SendSheet({ details, purpose, onClose }: SendSheetProps): ReactE
   function sendFile(): Promise<boolean> {
     return runAction(async (context) => {
       const bundle = await runWithProgress('Preparing the file', (options) =>
-        exportBundle(context, audit.id, purpose, { ...options, isFullSize }),
+        bundleExportsByPurpose[purpose](context, audit.id, { ...options, isFullSize }),
       );
       onClose();
       await shareBundle(context, bundle);

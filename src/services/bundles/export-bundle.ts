@@ -61,7 +61,7 @@ async function writeBundleFile(
 }
 
 /** Writes the file of the send action `purpose`, and only then records it as sent. */
-export function exportBundle(
+function exportBundle(
   context: ServiceContext,
   auditId: string,
   purpose: SendPurpose,
@@ -128,3 +128,11 @@ export const exportResponseBundle: BundleExport = (context, auditId, options) =>
 /** A progress update: the answers so far. Needs a new auditee signature. */
 export const exportPartialResponseBundle: BundleExport = (context, auditId, options) =>
   exportBundle(context, auditId, 'progress', options);
+
+export const bundleExportsByPurpose: Record<SendPurpose, BundleExport> = {
+  request: exportRequestBundle,
+  resend: resendBundle,
+  closure: exportClosureBundle,
+  response: exportResponseBundle,
+  progress: exportPartialResponseBundle,
+};

@@ -5,6 +5,13 @@ import { closeAudit } from '../../../src/services/audits/close-audit';
 import { createFollowUp } from '../../../src/services/audits/create-follow-up';
 import { deleteAudit } from '../../../src/services/audits/delete-audit';
 import { reopenAudit } from '../../../src/services/audits/reopen-audit';
+import {
+  exportClosureBundle,
+  exportPartialResponseBundle,
+  exportRequestBundle,
+  exportResponseBundle,
+  resendBundle,
+} from '../../../src/services/bundles/export-bundle';
 import { saveLocation } from '../../../src/services/directory/save-location';
 import { shareAuditWorkbook } from '../../../src/services/exports/export-audit-workbook';
 import { changeDueDates } from '../../../src/services/findings/change-due-dates';
@@ -92,17 +99,17 @@ describe('a locked audit', () => {
         decisions: new Map([[findingId, { kind: 'fixed' }]]),
       });
     },
-    exportRequestBundle: (phone) => exportBundleBytes(phone, auditId, 'request'),
-    resendBundle: (phone) => exportBundleBytes(phone, auditId, 'resend'),
-    exportClosureBundle: (phone) => exportBundleBytes(phone, auditId, 'closure'),
+    exportRequestBundle: ({ context }) => exportRequestBundle(context, auditId),
+    resendBundle: ({ context }) => resendBundle(context, auditId),
+    exportClosureBundle: ({ context }) => exportClosureBundle(context, auditId),
     importBundle: (phone) => importBundleBytes(phone, responseBytes),
   };
 
   const auditeeChanges: Record<string, Change> = {
     saveResponse: (phone) => answerFinding(phone, auditId, findingId),
     signAudit: (phone) => seedSignature(phone, auditId),
-    exportResponseBundle: (phone) => exportBundleBytes(phone, auditId, 'response'),
-    exportPartialResponseBundle: (phone) => exportBundleBytes(phone, auditId, 'progress'),
+    exportResponseBundle: ({ context }) => exportResponseBundle(context, auditId),
+    exportPartialResponseBundle: ({ context }) => exportPartialResponseBundle(context, auditId),
     importBundle: (phone) => importBundleBytes(phone, requestBytes),
   };
 
