@@ -1,4 +1,4 @@
-import { updateAudit, type AuditData } from './audit-data';
+import { findSignature, updateAudit, type AuditData } from './audit-data';
 import { getFindingHistories, type FindingHistory } from './finding-history';
 import { hasCurrentContent, isOpen } from './finding-state';
 import type { AuditStatus } from './records/audit';
@@ -32,6 +32,15 @@ export function getAnswerState(history: FindingHistory): AnswerState {
   return hasSentAnswer ? 'sent' : 'unanswered';
 }
 
+export function isAnswerable(history: FindingHistory, data: AuditData): boolean {
+  const state = getAnswerState(history);
+  return data.audit.status !== 'closed' && state !== 'notRequired' && state !== 'notReceived';
+}
+
+export function hasSentResponse(data: AuditData): boolean {
+  return data.responses.some(({ sentAt }) => sentAt !== null);
+}
+
 export interface AnswerCounts {
   /** Open findings whose content has arrived. */
   requiredCount: number;
@@ -57,7 +66,7 @@ export function countAnswers(data: AuditData): AnswerCounts {
 
 /** Returns the auditee's signature if no sent response uses it yet. */
 export function getUnusedAuditeeSignature(data: AuditData): Signature | null {
-  const signature = data.signatures.find(({ id }) => id === data.audit.auditeeSignatureId);
+  const signature = findSignature(data, data.audit.auditeeSignatureId);
   if (!signature) return null;
   return data.responses.some(({ signatureId }) => signatureId === signature.id) ? null : signature;
 }
@@ -72,8 +81,7 @@ export function getReceivedStatus(data: AuditData): AuditStatus {
     ['unanswered', 'unsent'].includes(getAnswerState(history)),
   );
   if (pendingHistories.some(({ finding }) => finding.reviewState === 'flagged')) return 'in_review';
-  const hasSentResponse = data.responses.some(({ sentAt }) => sentAt !== null);
-  return pendingHistories.length === 0 && hasSentResponse ? 'responded' : 'sent';
+  return pendingHistories.length === 0 && hasSentResponse(data) ? 'responded' : 'sent';
 }
 
 /** Every change to a received audit ends with this call. */

@@ -61,6 +61,10 @@ export function getFinding(data: AuditData, findingId: string): Finding {
   return finding;
 }
 
+export function findSignature(data: AuditData, signatureId: string | null): Signature | undefined {
+  return data.signatures.find(({ id }) => id === signatureId);
+}
+
 export function assertWithinLimits(data: AuditData): void {
   const limits = [
     ['findings', maxFindingsPerAudit],

@@ -1,5 +1,6 @@
-import type { AuditData } from './audit-data';
+import { findSignature, type AuditData } from './audit-data';
 import type { Timestamp } from './calendar-date';
+import { findLastTransfer } from './exchange/bundle-log';
 
 export interface LastEvent {
   label: string;
@@ -8,9 +9,7 @@ export interface LastEvent {
 
 /** Returns the event that gave an owned audit its status. */
 export function getLastEvent(data: AuditData): LastEvent {
-  const { audit, signatures, bundleLog, reviews, statusEvents } = data;
-  const findTransferTime = (direction: 'exported' | 'imported'): Timestamp | undefined =>
-    bundleLog.filter((entry) => entry.direction === direction).at(-1)?.occurredAt;
+  const { audit, reviews, statusEvents } = data;
   const createEvent = (label: string, occurredAt?: Timestamp | null): LastEvent => ({
     label,
     occurredAt: occurredAt ?? audit.updatedAt,
@@ -19,14 +18,11 @@ export function getLastEvent(data: AuditData): LastEvent {
     case 'draft':
       return createEvent(audit.updatedAt === audit.createdAt ? 'Started' : 'Last change');
     case 'signed':
-      return createEvent(
-        'Signed off',
-        signatures.find(({ id }) => id === audit.auditorSignatureId)?.signedAt,
-      );
+      return createEvent('Signed off', findSignature(data, audit.auditorSignatureId)?.signedAt);
     case 'sent':
-      return createEvent('Bundle sent', findTransferTime('exported'));
+      return createEvent('Bundle sent', findLastTransfer(data, 'exported')?.occurredAt);
     case 'responded':
-      return createEvent('Response received', findTransferTime('imported'));
+      return createEvent('Response received', findLastTransfer(data, 'imported')?.occurredAt);
     case 'in_review': {
       const reviewedAt = reviews.reduce(
         (latest, review) => (review.reviewedAt > latest ? review.reviewedAt : latest),

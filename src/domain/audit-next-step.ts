@@ -1,5 +1,6 @@
 import type { AuditData } from './audit-data';
 import { canClose } from './audit-status';
+import { findLastTransfer } from './exchange/bundle-log';
 import { getSendBlocker, isNewlySigned } from './exchange/send-availability';
 import { getFindingHistories, isAwaitingReview } from './finding-history';
 
@@ -15,9 +16,8 @@ export type AuditStep =
   | 'export';
 
 /** True if the site team holds a copy of the closed audit that has not been told so. */
-function needsClosureNotice({ bundleLog }: AuditData): boolean {
-  const lastExport = bundleLog.filter(({ direction }) => direction === 'exported').at(-1);
-  return lastExport?.purpose === 'request';
+function needsClosureNotice(data: AuditData): boolean {
+  return findLastTransfer(data, 'exported')?.purpose === 'request';
 }
 
 /** Returns what the auditor of an owned audit most likely does next. */

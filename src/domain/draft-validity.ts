@@ -1,4 +1,4 @@
-import { getAnswerState } from './answer-state';
+import { isAnswerable } from './answer-state';
 import type { AuditData } from './audit-data';
 import { getFindingHistories } from './finding-history';
 import { isActive } from './finding-state';
@@ -15,7 +15,5 @@ export function requiresStoredFinding({ kind }: Draft): boolean {
 export function isObsoleteDraft(draft: Draft, data: AuditData): boolean {
   const history = getFindingHistories(data).find(({ finding }) => finding.id === draft.recordId);
   if (!history || !isActive(history.finding)) return true;
-  if (draft.kind !== 'response') return false;
-  const isAnswerable = !['notRequired', 'notReceived'].includes(getAnswerState(history));
-  return !isAnswerable || data.audit.status === 'closed';
+  return draft.kind === 'response' && !isAnswerable(history, data);
 }

@@ -1,4 +1,4 @@
-import type { AuditData } from './audit-data';
+import { getFinding, type AuditData } from './audit-data';
 import { isActive } from './finding-state';
 import { groupRecords } from './record-list';
 import type { Finding } from './records/finding';
@@ -29,28 +29,40 @@ export function getReviewLabel(review: Review): string {
   return { approved: 'Approved', flagged: 'Flagged', reopened: 'Reopened' }[review.decision];
 }
 
+/** Sorts `responses` and `reviews` in place. */
+function createFindingHistory(
+  finding: Finding,
+  responses: FindingResponse[] = [],
+  reviews: Review[] = [],
+): FindingHistory {
+  responses.sort(compareByRevision);
+  return {
+    finding,
+    sentResponses: responses.filter(({ sentAt }) => sentAt !== null),
+    unsentResponse: responses.find(({ sentAt }) => sentAt === null) ?? null,
+    reviews: reviews.sort(compareByRevision),
+  };
+}
+
 /** Returns one history for each element of `data.findings`, in the same order. */
 export function getFindingHistories(data: AuditData): FindingHistory[] {
   const responsesByFindingId = groupRecords(data.responses, ({ findingId }) => findingId);
   const reviewsByFindingId = groupRecords(data.reviews, ({ findingId }) => findingId);
-  return data.findings.map((finding) => {
-    const responses = (responsesByFindingId.get(finding.id) ?? []).sort(compareByRevision);
-    return {
+  return data.findings.map((finding) =>
+    createFindingHistory(
       finding,
-      sentResponses: responses.filter(({ sentAt }) => sentAt !== null),
-      unsentResponse: responses.find(({ sentAt }) => sentAt === null) ?? null,
-      reviews: (reviewsByFindingId.get(finding.id) ?? []).sort(compareByRevision),
-    };
-  });
+      responsesByFindingId.get(finding.id),
+      reviewsByFindingId.get(finding.id),
+    ),
+  );
 }
 
 export function getFindingHistory(data: AuditData, findingId: string): FindingHistory {
-  const findings = data.findings.filter(({ id }) => id === findingId);
-  const [history] = getFindingHistories({ ...data, findings });
-  if (!history) {
-    throw new Error(`findingId ${findingId} does not belong to auditId ${data.audit.id}`);
-  }
-  return history;
+  return createFindingHistory(
+    getFinding(data, findingId),
+    data.responses.filter((response) => response.findingId === findingId),
+    data.reviews.filter((review) => review.findingId === findingId),
+  );
 }
 
 export function getUnreviewedResponses(history: FindingHistory): FindingResponse[] {

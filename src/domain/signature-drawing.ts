@@ -1,4 +1,4 @@
-import type { AuditDetails } from './audit-data';
+import { findSignature, type AuditDetails } from './audit-data';
 import { getBounds, getExtent, getFitScale, type Size, type Stroke } from './stroke-geometry';
 
 /** The coordinate system of the pad's strokes, whatever its size on screen. */
@@ -30,8 +30,9 @@ export function fitSignatureToImage(strokes: readonly Stroke[]): Stroke[] {
 }
 
 /** Returns the auditor's name; on a received audit, the latest signer's or else the contact's. */
-export function getDefaultSignerName({ audit, signatures, profile }: AuditDetails): string {
+export function getDefaultSignerName(details: AuditDetails): string {
+  const { audit, profile } = details;
   if (audit.origin === 'owned') return audit.auditorName;
-  const latestSignature = signatures.find(({ id }) => id === audit.auditeeSignatureId);
+  const latestSignature = findSignature(details, audit.auditeeSignatureId);
   return latestSignature?.signerName ?? profile.contact.name;
 }

@@ -38,6 +38,13 @@ export function findImportEntry(data: AuditData, bundleId: string): BundleLogEnt
   );
 }
 
+export function findLastTransfer(
+  data: AuditData,
+  direction: BundleLogEntry['direction'],
+): BundleLogEntry | undefined {
+  return data.bundleLog.filter((entry) => entry.direction === direction).at(-1);
+}
+
 export function appendBundleLogEntry(
   data: AuditData,
   bundle: Bundle<unknown>,

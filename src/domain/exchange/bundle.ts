@@ -9,20 +9,21 @@ import type { Signature } from '../records/signature';
 
 // The field names are those of docs/bundle-format.md. `Image` stands for a record's `data`.
 
-export type BundleAudit = AuditProfile &
-  Pick<
-    Audit,
-    | 'id'
-    | 'title'
-    | 'auditDate'
-    | 'auditorName'
-    | 'summaryText'
-    | 'auditorSignatureId'
-    | 'roundNumber'
-    | 'closedAt'
-    | 'revision'
-    | 'createdAt'
-  >;
+type AuditContent = Pick<
+  Audit,
+  | 'id'
+  | 'title'
+  | 'auditDate'
+  | 'auditorName'
+  | 'summaryText'
+  | 'auditorSignatureId'
+  | 'roundNumber'
+  | 'closedAt'
+  | 'revision'
+  | 'createdAt'
+>;
+
+export type BundleAudit = AuditProfile & AuditContent;
 
 /** `revision` is that of the finding's content, which the same bundle need not contain. */
 export type BundleFindingState = { order: number; severityIndex: number } & Pick<
@@ -112,6 +113,21 @@ export interface IncomingImage {
   width: number;
   height: number;
   byteCount: number;
+}
+
+export function pickAuditContent(audit: AuditContent): AuditContent {
+  return {
+    id: audit.id,
+    title: audit.title,
+    auditDate: audit.auditDate,
+    auditorName: audit.auditorName,
+    summaryText: audit.summaryText,
+    auditorSignatureId: audit.auditorSignatureId,
+    roundNumber: audit.roundNumber,
+    closedAt: audit.closedAt,
+    revision: audit.revision,
+    createdAt: audit.createdAt,
+  };
 }
 
 export function pickFindingContent(finding: FindingContent): FindingContent {

@@ -5,7 +5,7 @@ import { indexById, sortByOrder } from '../record-list';
 import { auditProfileSchema, type Audit } from '../records/audit';
 import type { Finding } from '../records/finding';
 import type { Photo } from '../records/photo';
-import { pickFindingContent } from './bundle';
+import { pickAuditContent, pickFindingContent } from './bundle';
 import type { BundleAudit, BundleFinding, BundleFindingState, FindingContent } from './bundle';
 import type { IncomingImage, RequestBundle } from './bundle';
 import { mergePhotos, mergeSignatures, type StoredFileSizes } from './merge-images';
@@ -26,16 +26,7 @@ function mergeAudit(stored: Audit | undefined, bundle: RequestBundle<unknown>): 
   const { audit } = bundle;
   if (stored && stored.revision > audit.revision) return stored;
   return {
-    id: audit.id,
-    title: audit.title,
-    auditDate: audit.auditDate,
-    auditorName: audit.auditorName,
-    summaryText: audit.summaryText,
-    auditorSignatureId: audit.auditorSignatureId,
-    roundNumber: audit.roundNumber,
-    closedAt: audit.closedAt,
-    revision: audit.revision,
-    createdAt: audit.createdAt,
+    ...pickAuditContent(audit),
     senderProfile: auditProfileSchema.parse(audit),
     sourceBundleId: bundle.bundleId,
     origin: 'received',
@@ -89,16 +80,17 @@ function applyReviewNote({ finding, reviews }: FindingHistory): Finding {
   return { ...finding, reviewNote: review?.note ?? '' };
 }
 
-/** The `photoIds` of the winning content decide which photos a finding has, and their order. */
-function applyPhotoIds(photos: Photo[], winnersById: Map<string, BundleFinding>): Photo[] {
+/** The `photoIds` of the accepted content decide which photos a finding has, and their order. */
+function applyPhotoIds(photos: Photo[], acceptedFindingsById: Map<string, BundleFinding>): Photo[] {
   return photos.flatMap((photo) => {
-    const sortOrder = winnersById.get(photo.ownerId)?.photoIds.indexOf(photo.id) ?? photo.sortOrder;
+    const sortOrder =
+      acceptedFindingsById.get(photo.ownerId)?.photoIds.indexOf(photo.id) ?? photo.sortOrder;
     if (sortOrder === -1) return [];
     return sortOrder === photo.sortOrder ? photo : { ...photo, sortOrder };
   });
 }
 
-/** Writes the auditor's records into the auditee's copy. It never touches a response. */
+/** Writes the auditor's records into the auditee's copy. It never changes a response. */
 export function mergeRequest(
   storedData: AuditData | null,
   bundle: RequestBundle<IncomingImage>,
@@ -108,12 +100,12 @@ export function mergeRequest(
   const data = { ...(storedData ?? createAuditData(audit)), audit };
 
   const findingsById = indexById(data.findings);
-  const winnersById = indexById(
+  const acceptedFindingsById = indexById(
     bundle.findings.filter(({ id, revision }) => revision >= (findingsById.get(id)?.revision ?? 0)),
   );
   for (const state of bundle.findingStates) {
     const finding = mergeState(findingsById.get(state.id), state, bundle.audit);
-    const content = pickFindingContent(winnersById.get(state.id) ?? finding);
+    const content = pickFindingContent(acceptedFindingsById.get(state.id) ?? finding);
     findingsById.set(state.id, { ...finding, ...content });
   }
 
@@ -124,11 +116,11 @@ export function mergeRequest(
     ...newReviews.map((review) => ({ ...review, auditId: audit.id })),
   ];
 
-  // Outdated content can hold a larger copy of a photo, but it must not bring back a removed one.
+  // Outdated content can hold a larger copy of a photo, but it must not restore a removed one.
   const storedPhotosById = indexById(data.photos);
   const incomingPhotos = bundle.photos.filter(
     ({ id, ownerType, ownerId }) =>
-      ownerType === 'review' || winnersById.has(ownerId) || storedPhotosById.has(id),
+      ownerType === 'review' || acceptedFindingsById.has(ownerId) || storedPhotosById.has(id),
   );
 
   const findings = sortByOrder([...findingsById.values()]);
@@ -136,7 +128,7 @@ export function mergeRequest(
     ...data,
     findings: getFindingHistories({ ...data, findings, reviews }).map(applyReviewNote),
     reviews,
-    photos: applyPhotoIds(mergePhotos(data, incomingPhotos, fileSizes), winnersById),
+    photos: applyPhotoIds(mergePhotos(data, incomingPhotos, fileSizes), acceptedFindingsById),
     signatures: mergeSignatures(data, bundle.signatures, fileSizes),
   });
 }

@@ -9,7 +9,7 @@ import { mergePhotos, mergeSignatures, type StoredFileSizes } from './merge-imag
 
 const statusesAwaitingResponse: readonly AuditStatus[] = ['signed', 'sent', 'in_review'];
 
-/** Adds the auditee's records to the auditor's audit. It never touches a finding or a review. */
+/** Adds the auditee's records to the auditor's audit. It never changes a finding or a review. */
 export function mergeResponse(
   data: AuditData,
   bundle: ResponseBundle<IncomingImage>,

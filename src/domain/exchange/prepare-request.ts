@@ -5,7 +5,7 @@ import { getSeverityLevel, isOpen } from '../finding-state';
 import { groupPhotosByOwnerId } from '../owned-photos';
 import type { Finding } from '../records/finding';
 import { getNextRevision } from '../revision';
-import { pickFindingContent, type BundleAudit, type BundleFindingState } from './bundle';
+import { pickAuditContent, pickFindingContent, type BundleFindingState } from './bundle';
 import { selectOutgoingPhotos, toOutgoingSignature, type PreparedSend } from './outgoing-records';
 import { isNewlySigned, type SendPurpose } from './send-availability';
 
@@ -40,22 +40,6 @@ function markRequestSent(data: AuditData, isNewRound: boolean, epochMs: number):
       revision: getNextRevision(revision, epochMs),
     },
   );
-}
-
-function toBundleAudit({ audit }: AuditData, { profile }: AuditDetails): BundleAudit {
-  return {
-    id: audit.id,
-    title: audit.title,
-    auditDate: audit.auditDate,
-    auditorName: audit.auditorName,
-    summaryText: audit.summaryText,
-    auditorSignatureId: audit.auditorSignatureId,
-    roundNumber: audit.roundNumber,
-    closedAt: audit.closedAt,
-    revision: audit.revision,
-    createdAt: audit.createdAt,
-    ...profile,
-  };
 }
 
 function toFindingState(finding: Finding, { severities }: AuditDetails): BundleFindingState {
@@ -95,14 +79,14 @@ export function prepareRequest(
       bundleId: createId(),
       kind: 'request',
       createdAt: toTimestamp(epochMs),
-      audit: toBundleAudit(sentData, details),
+      audit: { ...pickAuditContent(sentData.audit), ...details.profile },
       findingStates: sentData.findings.map((finding) => toFindingState(finding, details)),
       findings: requestedFindings.map((finding) => ({
         ...toFindingState(finding, details),
         ...pickFindingContent(finding),
         photoIds: (photosByOwnerId.get(finding.id) ?? []).map(({ id }) => id),
       })),
-      // The text of every review travels, so that the auditee also sees which answers were approved.
+      // Every review is included, so that the auditee also sees which answers were approved.
       reviews: sentData.reviews.map(({ auditId: _auditId, ...review }) => review),
       omittedPhotoIds: [],
       signatures: sentData.signatures

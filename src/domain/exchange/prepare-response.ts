@@ -3,6 +3,7 @@ import type { AuditData, ChangeContext } from '../audit-data';
 import { toTimestamp } from '../calendar-date';
 import { getFindingHistories } from '../finding-history';
 import { getNextRevision } from '../revision';
+import { findLastTransfer } from './bundle-log';
 import { selectOutgoingPhotos, toOutgoingSignature, type PreparedSend } from './outgoing-records';
 import type { SendPurpose } from './send-availability';
 
@@ -40,8 +41,7 @@ function markAnswersSent(data: AuditData, { epochMs, createId }: ChangeContext):
 
 function isProgressUpdate(data: AuditData, purpose: SendPurpose): boolean {
   if (purpose !== 'resend') return purpose === 'progress';
-  const lastExport = data.bundleLog.filter(({ direction }) => direction === 'exported').at(-1);
-  return lastExport?.purpose === 'progress';
+  return findLastTransfer(data, 'exported')?.purpose === 'progress';
 }
 
 /** Prepares a bundle of every response that this device has sent. A resend adds no answer. */

@@ -1,8 +1,9 @@
-import { countAnswers, getUnusedAuditeeSignature } from '../answer-state';
-import type { AuditData } from '../audit-data';
+import { countAnswers, getUnusedAuditeeSignature, hasSentResponse } from '../answer-state';
+import { findSignature, type AuditData } from '../audit-data';
 import { UserFacingError } from '../errors';
 import { getFindingHistories } from '../finding-history';
 import { isOpen } from '../finding-state';
+import { findLastTransfer } from './bundle-log';
 
 export type SendPurpose = 'request' | 'resend' | 'closure' | 'response' | 'progress';
 
@@ -29,9 +30,9 @@ export interface SendBlocker {
 }
 
 /** True until a request starts the round that the auditor's current signature was given for. */
-export function isNewlySigned({ audit, signatures }: AuditData): boolean {
-  const signature = signatures.find(({ id }) => id === audit.auditorSignatureId);
-  return signature !== undefined && signature.roundNumber > audit.roundNumber;
+export function isNewlySigned(data: AuditData): boolean {
+  const signature = findSignature(data, data.audit.auditorSignatureId);
+  return signature !== undefined && signature.roundNumber > data.audit.roundNumber;
 }
 
 function hasFlagInCurrentRound(data: AuditData): boolean {
@@ -47,9 +48,7 @@ function getAuditorBlockerCode(data: AuditData, purpose: SendPurpose): SendBlock
   const { audit } = data;
   if (purpose === 'response' || purpose === 'progress') return 'wrongRole';
   if (purpose === 'closure') return audit.status === 'closed' ? null : 'notClosed';
-  if (purpose === 'resend' && !data.bundleLog.some(({ direction }) => direction === 'exported')) {
-    return 'neverSent';
-  }
+  if (purpose === 'resend' && !findLastTransfer(data, 'exported')) return 'neverSent';
   if (audit.auditorSignatureId === null) return 'notSigned';
   if (purpose === 'resend') return null;
   if (audit.status === 'closed') return 'closed';
@@ -59,9 +58,7 @@ function getAuditorBlockerCode(data: AuditData, purpose: SendPurpose): SendBlock
 
 function getAuditeeBlockerCode(data: AuditData, purpose: SendPurpose): SendBlockerCode | null {
   if (purpose === 'request' || purpose === 'closure') return 'wrongRole';
-  if (purpose === 'resend') {
-    return data.responses.some(({ sentAt }) => sentAt !== null) ? null : 'neverSent';
-  }
+  if (purpose === 'resend') return hasSentResponse(data) ? null : 'neverSent';
   if (data.audit.status === 'closed') return 'closed';
   const { unansweredCount, unsentCount } = countAnswers(data);
   if (purpose === 'response' && unansweredCount > 0) return 'unanswered';

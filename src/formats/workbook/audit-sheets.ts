@@ -1,4 +1,4 @@
-import type { AuditDetails } from '../../domain/audit-data';
+import { findSignature, type AuditDetails } from '../../domain/audit-data';
 import { getStatusLabel } from '../../domain/audit-status';
 import { countFindings } from '../../domain/audit-summary';
 import { toLocalDate, type CalendarDate, type Timestamp } from '../../domain/calendar-date';
@@ -117,9 +117,9 @@ function createHistorySheet(details: AuditDetails): Sheet {
 }
 
 function createAuditSheet(details: AuditDetails, currentDate: CalendarDate): Sheet {
-  const { audit, profile, signatures } = details;
+  const { audit, profile } = details;
   const counts = countFindings(details, currentDate);
-  const signature = signatures.find(({ id }) => id === audit.auditorSignatureId);
+  const signature = findSignature(details, audit.auditorSignatureId);
   return {
     name: 'Audit',
     columns: [
