@@ -6,7 +6,7 @@ import { FindingCard } from '../../components/finding-card';
 import { FindingHistoryList } from '../../components/finding-history-list';
 import { FindingPager } from '../../components/finding-pager';
 import { QueryScreen } from '../../components/query-screen';
-import { countAnswers, getAnswerState } from '../../domain/answer-state';
+import { countAnswers, getAnswerState, isAnswerable } from '../../domain/answer-state';
 import type { AuditDetails } from '../../domain/audit-data';
 import {
   getFindingHistories,
@@ -42,9 +42,9 @@ function LoadedAnswerPage({
   const answerState = getAnswerState(history);
   const counts = countAnswers(details);
   const isClosed = audit.status === 'closed';
-  const isAnswerable = !isClosed && answerState !== 'notRequired' && answerState !== 'notReceived';
+  const canAnswer = isAnswerable(history, details);
   const isEditing =
-    isAnswerable && (answerState !== 'sent' || isCorrecting || history.unsentResponse !== null);
+    canAnswer && (answerState !== 'sent' || isCorrecting || history.unsentResponse !== null);
   const nextUnansweredId = findNextFindingId(
     histories,
     findingId,
@@ -89,7 +89,7 @@ function LoadedAnswerPage({
           text="The latest version is in a bundle that you have not imported. Ask the auditor to send it again."
         />
       )}
-      {isAnswerable && !isEditing && (
+      {canAnswer && !isEditing && (
         <Banner
           tone="success"
           title="Your answer was sent"

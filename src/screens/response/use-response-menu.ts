@@ -4,7 +4,11 @@ import { useImportBundle } from '../../components/bundles/use-import-bundle';
 import { useSendBundle } from '../../components/bundles/use-send-bundle';
 import { useExportSheet } from '../../components/export/use-export-sheet';
 import { useAuditLock } from '../../components/pin/use-audit-lock';
-import { countAnswers, getUnusedAuditeeSignature } from '../../domain/answer-state';
+import {
+  countAnswers,
+  getUnusedAuditeeSignature,
+  hasSentResponse,
+} from '../../domain/answer-state';
 import type { AuditDetails } from '../../domain/audit-data';
 import { useDeleteAudit } from '../../hooks/use-delete-audit';
 import { useServiceContext } from '../../hooks/use-service-context';
@@ -46,7 +50,6 @@ export function useResponseMenu(details: AuditDetails): () => Promise<void> {
 
   return async () => {
     const { unsentCount, unansweredCount } = countAnswers(details);
-    const hasSentResponse = details.responses.some(({ sentAt }) => sentAt !== null);
     const options: (Option<() => unknown> | false)[] = [
       details.audit.status !== 'closed' &&
         unansweredCount > 0 && {
@@ -56,7 +59,7 @@ export function useResponseMenu(details: AuditDetails): () => Promise<void> {
           disabledReason: unsentCount === 0 ? 'You have no new answers to send.' : undefined,
           value: sendProgressUpdate,
         },
-      hasSentResponse && {
+      hasSentResponse(details) && {
         label: 'Send again',
         icon: 'repeat',
         value: () => sendBundle(auditId, 'resend'),
