@@ -33,3 +33,8 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 export function toLocalEpochMs(date: CalendarDate, hour = 0): number {
   return dayjs(date).hour(hour).valueOf();
 }
+
+/** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
+export function getMonthStart(date: CalendarDate, monthOffset: number): CalendarDate {
+  return dayjs.utc(date).startOf('month').add(monthOffset, 'month').format(calendarDateFormat);
+}

@@ -1,4 +1,5 @@
 import type { AuditDetails } from './audit-data';
+import { getUtf8ByteCount } from './byte-size';
 
 // File systems allow 255 bytes, and one code point takes up to 4.
 const maxPartByteCount = 80;
@@ -10,8 +11,7 @@ function toFileNamePart(text: string): string {
       .replace(/^[\s.]+/, '')
       .trim(),
   ];
-  const encoder = new TextEncoder();
-  while (encoder.encode(characters.join('')).length > maxPartByteCount) characters.pop();
+  while (getUtf8ByteCount(characters.join('')) > maxPartByteCount) characters.pop();
   return characters.join('').replace(/[\s.]+$/, '');
 }
 

@@ -1,6 +1,4 @@
-import dayjs from 'dayjs';
-
-import { addDays, type CalendarDate } from './calendar-date';
+import { addDays, getMonthStart, type CalendarDate } from './calendar-date';
 import { createOverdueFilter } from './due-groups';
 import type { DateRange, FindingFilter, LocationFilter } from './finding-filter';
 
@@ -32,11 +30,6 @@ export type InsightFilters = Record<
 >;
 
 const maxChartMonthCount = 24;
-
-/** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
-function getMonthStart(date: CalendarDate, monthOffset: number): CalendarDate {
-  return dayjs.utc(date).startOf('month').add(monthOffset, 'month').format('YYYY-MM-DD');
-}
 
 /** Returns the findings behind each figure. `all` is their union. */
 export function createInsightFilters(scope: InsightScope): InsightFilters {

@@ -1,6 +1,6 @@
 import { addDays, toLocalDate, toLocalEpochMs, type CalendarDate } from './calendar-date';
 import { formatDueDate } from './format-date';
-import { formatFindingCount, type FindingLabels } from './text';
+import { formatFindingCount, truncateLine, type FindingLabels } from './text';
 
 /** The findings whose reminders fall on one date. */
 export interface ReminderDate {
@@ -30,12 +30,6 @@ export function getFirstReminderDate(epochMs: number): CalendarDate {
   return getReminderEpochMs(currentDate) > epochMs ? currentDate : addDays(currentDate, 1);
 }
 
-function abbreviateDescription(description: string): string {
-  const characters = [...description.replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > maxDescriptionLength ? '…' : '';
-  return characters.slice(0, maxDescriptionLength).join('') + ellipsis;
-}
-
 /** The text is relative to the date on which the notification fires. */
 export function formatReminder(
   { date, findingCount, dueDate, dueTodayCount, description }: ReminderDate,
@@ -45,6 +39,6 @@ export function formatReminder(
   const otherFindings = findingCount > 1 ? ` (and ${findingCount - 1} more)` : '';
   return {
     title: `${formatFindingCount(findingCount, labels)} due ${dueText}`,
-    body: `${formatDueDate(dueDate, date)}: ${abbreviateDescription(description)}${otherFindings}`,
+    body: `${formatDueDate(dueDate, date)}: ${truncateLine(description, maxDescriptionLength)}${otherFindings}`,
   };
 }

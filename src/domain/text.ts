@@ -6,6 +6,11 @@ export function sanitizeText(text: string): string {
   return text.replace(unstorableCharacterPattern, '').replace(/\r\n?/g, '\n').trim();
 }
 
+/** Removes the characters that XML 1.0 forbids, except U+000B and U+000C. */
+export function removeControlCharacters(text: string): string {
+  return text.replace(/[\0-\x08\x0E-\x1F\uFFFE\uFFFF]/g, '');
+}
+
 // Letters whose diacritic or ligature has no Unicode decomposition.
 const baseLetters: Record<string, string> = {
   ß: 'ss',
@@ -54,14 +59,14 @@ export function formatFindingCount(count: number, labels: FindingLabels): string
   );
 }
 
-/** Uses decimal units, as phones and mail services do. */
-export function formatByteSize(byteCount: number): string {
-  if (byteCount < 999_500) return `${Math.ceil(byteCount / 1e3)} KB`;
-  const [value, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
-  return `${new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 }).format(value)} ${unit}`;
-}
-
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns `text` on one line, with an ellipsis if it exceeds `maxLength` code points. */
+export function truncateLine(text: string, maxLength: number): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  if (characters.length <= maxLength) return characters.join('');
+  return `${characters.slice(0, maxLength).join('').trimEnd()}…`;
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import type { AuditDetails } from '../../domain/audit-data';
+import { formatByteSize } from '../../domain/byte-size';
 import { isNewlySigned, type SendPurpose } from '../../domain/exchange/send-availability';
-import { formatByteSize, formatCount, formatFindingCount, joinDetails } from '../../domain/text';
+import { formatCount, formatFindingCount, joinDetails } from '../../domain/text';
 import { useAction } from '../../hooks/use-action';
 import { useBundlePlan } from '../../hooks/use-bundle-plan';
 import { useProgressDialog } from '../../hooks/use-progress-dialog';

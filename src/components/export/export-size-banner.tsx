@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { formatByteSize } from '../../domain/byte-size';
 import { LowStorageError } from '../../domain/errors';
-import { formatByteSize } from '../../domain/text';
 import { maxEmailBytes } from '../../services/photos/photo-reduction';
 import { Banner } from '../../ui/banner';
 

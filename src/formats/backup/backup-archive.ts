@@ -31,7 +31,3 @@ export function assertBackupEntries(entries: readonly ArchiveEntry[]): void {
   );
   if (invalidEntry) throw new Error(`entry ${invalidEntry.name} has an invalid name or size`);
 }
-
-export function getTotalBytes(files: readonly { sizeBytes: number }[]): number {
-  return files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-}

@@ -1,11 +1,11 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 
+import { formatByteSize } from '../../domain/byte-size';
 import {
   BundleError,
   createInvalidBundleError,
   createOverLimitError,
 } from '../../domain/exchange/bundle-errors';
-import { formatByteSize } from '../../domain/text';
 import {
   maxBundleTokenCount,
   maxNestingDepth,

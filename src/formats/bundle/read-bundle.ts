@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatByteSize } from '../../domain/byte-size';
 import type { Bundle, BundlePhoto, BundleSignature } from '../../domain/exchange/bundle';
 import {
   BundleError,
@@ -8,7 +9,6 @@ import {
 } from '../../domain/exchange/bundle-errors';
 import { maxChildRecordsPerAudit, maxFindingsPerAudit } from '../../domain/limits';
 import { indexById } from '../../domain/record-list';
-import { formatByteSize } from '../../domain/text';
 import { bundleFormatVersion, maxBundleByteCount, maxTextByteCount } from './bundle-format';
 import {
   bundlePhotoSchema,

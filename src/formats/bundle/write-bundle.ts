@@ -1,3 +1,4 @@
+import { getUtf8ByteCount } from '../../domain/byte-size';
 import type { OutgoingBundle, OutgoingImage } from '../../domain/exchange/bundle';
 import { bundleFormatVersion } from './bundle-format';
 
@@ -51,8 +52,7 @@ export function measureBundleRecords(bundle: OutgoingBundle): number {
     ...imagePieces,
     ',\n"signatures":[],\n"photos":[]}\n',
   ];
-  const encoder = new TextEncoder();
-  return pieces.reduce((sum, piece) => sum + encoder.encode(piece).length, 0);
+  return pieces.reduce((sum, piece) => sum + getUtf8ByteCount(piece), 0);
 }
 
 /** Writes the records first and the images last, holding one image in memory at a time. */

@@ -1,3 +1,5 @@
+import { removeControlCharacters } from '../../domain/text';
+
 /** Markup that is safe to embed. Any plain string in an `html` template is escaped. */
 export interface Html {
   readonly markup: string;
@@ -6,9 +8,10 @@ export interface Html {
 type HtmlValue = Html | string | number | null | false | readonly HtmlValue[];
 
 function escapeHtml(text: string): string {
-  return text
-    .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
-    .replace(/[\0-\x08\x0E-\x1F\uFFFE\uFFFF]/g, '');
+  return removeControlCharacters(text).replace(
+    /[&<>"']/g,
+    (character) => `&#${character.charCodeAt(0)};`,
+  );
 }
 
 function toMarkup(value: HtmlValue): string {

@@ -1,10 +1,9 @@
 import { formatDate } from '../../domain/format-date';
-import { joinDetails } from '../../domain/text';
+import { joinDetails, truncateLine } from '../../domain/text';
 import { html, type Html } from './html';
 import { renderTitle } from './render-overview';
 import type { ImageUris, Report } from './report';
 import { createPageStyles, reportStyles } from './report-styles';
-import { truncateLine } from './truncate-line';
 
 const contentSecurityPolicy =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";

@@ -3,13 +3,12 @@ import type { HistoryEntry } from '../../domain/finding-history';
 import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
-import { joinDetails } from '../../domain/text';
+import { joinDetails, truncateLine } from '../../domain/text';
 import { getExportedSeverity, getFindingRemarks, summarizeEntry } from '../finding-labels';
 import { html, renderText, type Html } from './html';
 import { getAspectRatio, renderPhotoRows } from './render-photos';
 import { getEntryId, type ImageUris, type Report, type ReportFinding } from './report';
 import { renderFacts, renderSeverity, renderStateChip } from './report-elements';
-import { truncateLine } from './truncate-line';
 
 const maxHeadingLength = 160;
 /** Text up to this length shares a page with its heading or photo. Longer text may break. */

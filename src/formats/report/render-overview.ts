@@ -2,7 +2,7 @@ import { countFindings, countFindingsBySeverity } from '../../domain/audit-summa
 import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate, formatShortDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
-import { joinDetails, toInlineLabel } from '../../domain/text';
+import { joinDetails, toInlineLabel, truncateLine } from '../../domain/text';
 import { getExportedSeverity, getFindingRemarks, hasContent } from '../finding-labels';
 import { html, renderText, type Html } from './html';
 import type { ImageUris, Report } from './report';
@@ -14,7 +14,6 @@ import {
   renderStateChip,
   renderStatusChip,
 } from './report-elements';
-import { truncateLine } from './truncate-line';
 
 /** The finding's own block has the whole description. */
 const maxTableDescriptionLength = 200;

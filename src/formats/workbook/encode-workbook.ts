@@ -1,6 +1,7 @@
 import type { CellObject } from 'xlsx';
 
 import { countDaysBetween } from '../../domain/calendar-date';
+import { removeControlCharacters } from '../../domain/text';
 import type { Cell, Sheet } from './sheet';
 
 const serialEpochDate = '1899-12-30';
@@ -16,9 +17,9 @@ function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
 
-/** XML 1.0 forbids most control characters. U+000B and U+000C are line breaks in pasted text. */
+/** U+000B and U+000C are line breaks in pasted text. */
 function removeInvalidCharacters(text: string): string {
-  return text.replace(/[\v\f]/g, '\n').replace(/[\0-\x08\x0E-\x1F\uFFFE\uFFFF]/g, '');
+  return removeControlCharacters(text).replace(/[\v\f]/g, '\n');
 }
 
 function createTextCell(text: string): CellObject {

@@ -3,16 +3,13 @@ import dayjs from 'dayjs';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
+import { toLocalDate } from '../../domain/calendar-date';
 import { formatDate } from '../../domain/format-date';
 import type { DatePickerProps } from '../device';
 
 /** Uses local noon, because a daylight saving transition can skip midnight. */
 function parseCalendarDate(calendarDate: string): Date {
   return dayjs(`${calendarDate}T12:00`).toDate();
-}
-
-function formatCalendarDate(date: Date): string {
-  return dayjs(date).format('YYYY-MM-DD');
 }
 
 /**
@@ -35,7 +32,7 @@ function InlineDatePicker({
         value={parseCalendarDate(selectedDate)}
         themeVariant={colorScheme}
         accentColor={accentColor}
-        onValueChange={(_event, date) => setSelectedDate(formatCalendarDate(date))}
+        onValueChange={(_event, date) => setSelectedDate(toLocalDate(date.getTime()))}
         style={styles.calendar}
       />
       <Pressable
@@ -68,7 +65,7 @@ function DialogDatePicker({ value, onSelect, onDismiss }: DatePickerProps): null
     DateTimePickerAndroid.open({
       mode: 'date',
       value: getInitialDate(),
-      onValueChange: (_event, date) => selectDate(formatCalendarDate(date)),
+      onValueChange: (_event, date) => selectDate(toLocalDate(date.getTime())),
       onDismiss: () => dismissDialog(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { backupReserveBytes, type Backup } from '../../domain/backup-rules';
-import { formatByteSize } from '../../domain/text';
+import { formatByteSize } from '../../domain/byte-size';
 import type { BackupOverview } from '../../services/backups/read-backup-overview';
 import { Banner } from '../../ui/banner';
 

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { QueryScreen } from '../../components/query-screen';
 import type { Backup } from '../../domain/backup-rules';
+import { formatByteSize } from '../../domain/byte-size';
 import { formatRelativeDateTime } from '../../domain/format-date';
-import { formatByteSize, joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/text';
 import { useBackupOverview } from '../../hooks/use-backup-overview';
 import { useCurrentDate } from '../../hooks/use-current-date';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,6 +1,6 @@
 import type { Backup } from '../../domain/backup-rules';
+import { getTotalBytes } from '../../domain/byte-size';
 import type { Timestamp } from '../../domain/calendar-date';
-import { getTotalBytes } from '../../formats/backup/backup-archive';
 import { readDeviceState } from '../../storage/settings-records';
 import { databasePath } from '../../storage/storage';
 import { imageDirectoryPath } from '../files/image-files';

@@ -1,11 +1,11 @@
 import type { Backup, RecordCounts } from '../../domain/backup-rules';
+import { getTotalBytes } from '../../domain/byte-size';
 import type { Timestamp } from '../../domain/calendar-date';
 import { CancelledError, UserFacingError } from '../../domain/errors';
 import { getFileName, joinPath, type FilePath } from '../../domain/file-path';
 import {
   assertBackupEntries,
   assertZipSignature,
-  getTotalBytes,
   signatureByteCount,
 } from '../../formats/backup/backup-archive';
 import { DamagedBackupError } from '../../formats/backup/backup-errors';

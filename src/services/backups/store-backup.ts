@@ -1,7 +1,7 @@
 import { backupReserveBytes, getReplacedBackups } from '../../domain/backup-rules';
+import { getTotalBytes } from '../../domain/byte-size';
 import { toTimestamp } from '../../domain/calendar-date';
 import type { FilePath } from '../../domain/file-path';
-import { getTotalBytes } from '../../formats/backup/backup-archive';
 import { createBackupFileName } from '../../formats/backup/backup-file-name';
 import { writeSingleton } from '../../storage/settings-records';
 import { assertFreeSpace, classifyWriteError } from '../files/free-space';

@@ -1,10 +1,10 @@
+import { formatByteSize } from '../../domain/byte-size';
 import { createOverLimitError } from '../../domain/exchange/bundle-errors';
 import { describeBundle, type BundleDescription } from '../../domain/exchange/bundle-log';
 import { assertUnchangedSince, prepareSend } from '../../domain/exchange/prepare-send';
 import type { SendPurpose } from '../../domain/exchange/send-availability';
 import { createAuditFileName } from '../../domain/export-file-name';
 import { joinPath, type FilePath } from '../../domain/file-path';
-import { formatByteSize } from '../../domain/text';
 import { bundleFileExtension, maxBundleByteCount } from '../../formats/bundle/bundle-format';
 import { writeBundle } from '../../formats/bundle/write-bundle';
 import { changeAudit, getAuditDetails } from '../audits/change-audit';

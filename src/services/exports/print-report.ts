@@ -1,3 +1,4 @@
+import { getUtf8ByteCount } from '../../domain/byte-size';
 import { createAuditFileName } from '../../domain/export-file-name';
 import { joinPath, type FilePath } from '../../domain/file-path';
 import { getDisplayPath } from '../../domain/owned-photos';
@@ -14,10 +15,6 @@ import { readIntactImageSize } from '../files/read-file-sizes';
 import { createImageReader, type ImageReader } from '../photos/photo-reduction';
 import { getUnreducedPaths, maxHtmlBytes, type ReportPlan } from './plan-report';
 import { printPdf } from './print-pdf';
-
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
 
 async function readUnreducedImages(platform: Platform, report: Report): Promise<ImageUris> {
   const { fileSystem } = platform;
@@ -67,7 +64,8 @@ export async function printReport(
   const readImage = createImageReader({ platform }, reduction, workDirectoryPath);
   const unreducedUris = await readUnreducedImages(platform, report);
   const emptyPart = { partNumber: report.findings.length + 2, isLastPart: false, blocks: [] };
-  const maxBlockBytes = maxHtmlBytes - countBytes(renderDocument(report, emptyPart, unreducedUris));
+  const maxBlockBytes =
+    maxHtmlBytes - getUtf8ByteCount(renderDocument(report, emptyPart, unreducedUris));
   const paths: FilePath[] = [];
   let blocks: Html[] = [];
   let blockBytes = 0;
@@ -88,7 +86,7 @@ export async function printReport(
   const renderers = createBlockRenderers(report, readImage, unreducedUris);
   for (const [index, renderBlock] of renderers.entries()) {
     const block = await renderBlock();
-    const byteCount = countBytes(block.markup);
+    const byteCount = getUtf8ByteCount(block.markup);
     if (blocks.length > 0 && blockBytes + byteCount > maxBlockBytes) await printBlocks(false);
     blocks.push(block);
     blockBytes += byteCount;

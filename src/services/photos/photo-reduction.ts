@@ -1,3 +1,4 @@
+import { getTotalBytes } from '../../domain/byte-size';
 import { joinPath, type FilePath } from '../../domain/file-path';
 import { maxPhotoEdgePx } from '../../domain/limits';
 import type { ImageSize } from '../../platform/images';
@@ -58,10 +59,6 @@ export interface ReductionPlan {
 
 /** Returns the image at `path` as it is to be embedded, or null if it is in `missingPaths`. */
 export type ImageReader = (path: FilePath) => Promise<EmbeddedImage | null>;
-
-function sumBytes(images: readonly MeasuredImage[]): number {
-  return images.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-}
 
 /** Returns the total size of `images` at `edgePx` if size were proportional to pixel count. */
 function sumScaledBytes(images: readonly MeasuredImage[], edgePx: number): number {
@@ -142,7 +139,7 @@ export async function planPhotoReduction(
 ): Promise<ReductionPlan> {
   const { budgetBytes, maxEdgePx = maxPhotoEdgePx, workDirectoryPath } = request;
   const { images, missingPaths } = await measureImages(context, request.images, options);
-  const originalBytes = sumBytes(images);
+  const originalBytes = getTotalBytes(images);
   const createPlan = (edgePx: number | null, estimatedBytes: number): ReductionPlan => ({
     images,
     missingPaths,
