@@ -4,7 +4,8 @@ import { UserFacingError } from './errors';
 import { maxSeverityCount, minSeverityCount } from './limits';
 import { upsertRecord } from './record-list';
 import { severityNameSchema, severitySchema, type Severity } from './records/severity';
-import { normalizeSearchText, sanitizeText } from './text';
+import { normalizeSearchText } from './search-terms';
+import { sanitizeText } from './text';
 
 export type SeverityInput = Omit<Severity, 'rank'>;
 

@@ -1,7 +1,6 @@
 import type { FindingInput } from './records/finding';
 import type { Severity } from './records/severity';
-import { containsSearchTerms } from './search-terms';
-import { normalizeSearchText } from './text';
+import { containsSearchTerms, normalizeSearchText } from './search-terms';
 
 export type SuggestedValues = Pick<
   FindingInput,

@@ -11,32 +11,6 @@ export function removeControlCharacters(text: string): string {
   return text.replace(/[\0-\x08\x0E-\x1F\uFFFE\uFFFF]/g, '');
 }
 
-// Letters whose diacritic or ligature has no Unicode decomposition.
-const baseLetters: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-};
-
-/** Removes case and accents, so that stored text and a search term compare by substring. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđıς]/g, (letter) => baseLetters[letter] ?? letter)
-    .replace(/[\u2018\u2019]/g, "'");
-}
-
-export function splitSearchTerms(searchText: string): string[] {
-  return normalizeSearchText(sanitizeText(searchText)).split(/\s+/).filter(Boolean);
-}
-
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { auditSchema, type AuditOrigin, type AuditStatus } from '../domain/records/audit';
 import { calendarDateSchema, imagePathSchema } from '../domain/records/fields';
-import { splitSearchTerms } from '../domain/text';
+import { splitSearchTerms } from '../domain/search-terms';
 import type { SqlValue } from '../platform/database';
 import { selectAll, selectOne, sqlBooleanSchema, type Page } from './sql';
 import type { Storage } from './storage';

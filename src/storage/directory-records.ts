@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CalendarDate } from '../domain/calendar-date';
 import { clearDraftReferences } from '../domain/draft-references';
 import { idSchema } from '../domain/records/fields';
-import { splitSearchTerms } from '../domain/text';
+import { splitSearchTerms } from '../domain/search-terms';
 import type { Database } from '../platform/database';
 import { isNotDraftRepeatSql } from './finding-filter-sql';
 import { selectRecords } from './row-codec';

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../domain/text';
+import { normalizeSearchText } from '../domain/search-terms';
 import type { Database, SqlRow, SqlValue } from '../platform/database';
 import { tableDefinitions, type RecordByTable, type TableName } from './tables';
 

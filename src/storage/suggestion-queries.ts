@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { SuggestedValues } from '../domain/finding-suggestions';
-import { splitSearchTerms } from '../domain/text';
+import { splitSearchTerms } from '../domain/search-terms';
 import { selectAll } from './sql';
 import type { Storage } from './storage';
 

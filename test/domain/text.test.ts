@@ -1,6 +1,7 @@
 import { createExportFileName } from '../../src/domain/export-file-name';
 import { formatDueDate } from '../../src/domain/format-date';
-import { formatFindingCount, normalizeSearchText } from '../../src/domain/text';
+import { normalizeSearchText } from '../../src/domain/search-terms';
+import { formatFindingCount } from '../../src/domain/text';
 
 it('normalizes case and accents for search', () => {
   expect(normalizeSearchText('Écluse Großmühle Łódź')).toBe('ecluse grossmuhle lodz');
