@@ -1,5 +1,4 @@
-import { deleteUnreferencedImages } from '../files/delete-unreferenced-images';
-import { runInBackground } from '../run-in-background';
+import { tryDeleteUnreferencedImages } from '../files/delete-unreferenced-images';
 import type { ServiceContext } from '../service-context';
 import { changeAudits } from './change-audit';
 
@@ -11,5 +10,5 @@ export async function deleteAudit(
 ): Promise<void> {
   await changeAudits(context, [auditId], () => []);
   onCommit?.();
-  await runInBackground('deleteUnreferencedImages', () => deleteUnreferencedImages(context));
+  await tryDeleteUnreferencedImages(context);
 }

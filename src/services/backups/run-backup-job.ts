@@ -1,8 +1,7 @@
 import type { FilePath } from '../../domain/file-path';
-import { deleteUnreferencedImages } from '../files/delete-unreferenced-images';
+import { tryDeleteUnreferencedImages } from '../files/delete-unreferenced-images';
 import { throwIfCancelled, type JobOptions } from '../files/job-progress';
 import { runFileJob } from '../files/run-file-job';
-import { runInBackground } from '../run-in-background';
 import type { ServiceContext } from '../service-context';
 
 /**
@@ -24,6 +23,6 @@ export async function runBackupJob<T>(
     throwIfCancelled(options);
     throw error;
   } finally {
-    await runInBackground('deleteUnreferencedImages', () => deleteUnreferencedImages(context));
+    await tryDeleteUnreferencedImages(context);
   }
 }

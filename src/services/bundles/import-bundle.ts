@@ -12,7 +12,7 @@ import { readAuditDetails } from '../../storage/audit-records';
 import { hasForeignRecordId } from '../../storage/foreign-record-ids';
 import { changeAudits, requireAudit } from '../audits/change-audit';
 import { scaleProgress, type JobOptions } from '../files/job-progress';
-import { readFileSizes } from '../files/read-file-sizes';
+import { readIntactImageSizes } from '../files/intact-image-sizes';
 import { runFileJob } from '../files/run-file-job';
 import { PinRequiredError } from '../pin/pin-guard';
 import { runInBackground } from '../run-in-background';
@@ -77,7 +77,7 @@ async function importStagedBundle(
 ): Promise<ImportSummary> {
   const auditId = bundle.audit.id;
   const snapshot = await readAuditDetails(context.storage, auditId);
-  const fileSizes = await readFileSizes(context, listImagePaths(snapshot));
+  const fileSizes = await readIntactImageSizes(context, listImagePaths(snapshot));
 
   // A trial merge refuses a bad bundle before any question, and shows which images are needed.
   const trialData = mergeBundle(snapshot, bundle, fileSizes, createChangeContext(context));

@@ -8,7 +8,7 @@ import type { FilePath } from '../../domain/file-path';
 import { getBase64Length } from '../../formats/bundle/image-data';
 import { measureBundleRecords } from '../../formats/bundle/write-bundle';
 import type { JobOptions } from '../files/job-progress';
-import { readFileSizes } from '../files/read-file-sizes';
+import { readIntactImageSizes } from '../files/intact-image-sizes';
 import { maxEmailBytes, planPhotoReduction, type ReductionPlan } from '../photos/photo-reduction';
 import type { ServiceContext } from '../service-context';
 
@@ -35,7 +35,7 @@ export async function measureBundle(
 ): Promise<MeasuredBundle> {
   const { signatures, photos } = prepared.bundle;
   const signaturePaths = signatures.map(({ image }) => image.path);
-  const signatureSizes = await readFileSizes(context, signaturePaths);
+  const signatureSizes = await readIntactImageSizes(context, signaturePaths);
   const fixedByteCount = [...signatureSizes.values()].reduce(
     (sum, byteCount) => sum + getBase64Length(byteCount),
     measureBundleRecords(prepared.bundle),

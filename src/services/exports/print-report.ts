@@ -11,7 +11,7 @@ import type { ImageUris, Report } from '../../formats/report/report';
 import { pageMarginPt } from '../../formats/report/report-styles';
 import type { Platform } from '../../platform/platform';
 import { reportProgress, type JobOptions } from '../files/job-progress';
-import { readIntactImageSize } from '../files/read-file-sizes';
+import { readIntactImageSize } from '../files/intact-image-sizes';
 import { createImageReader, type ImageReader } from '../photos/photo-reduction';
 import { getUnreducedPaths, maxHtmlBytes, type ReportPlan } from './plan-report';
 import { printPdf } from './print-pdf';

@@ -3,6 +3,7 @@ import {
   dequeueReferencedImages,
   readOrphanedImages,
 } from '../../storage/image-cleanup-queue';
+import { runInBackground } from '../run-in-background';
 import type { ServiceContext } from '../service-context';
 import { yieldToEventLoop } from './job-progress';
 
@@ -21,4 +22,9 @@ export function deleteUnreferencedImages(context: ServiceContext): Promise<void>
     }
     await dequeueReferencedImages(storage);
   });
+}
+
+/** Never rejects, because the next launch repeats the cleanup. */
+export function tryDeleteUnreferencedImages(context: ServiceContext): Promise<void> {
+  return runInBackground('deleteUnreferencedImages', () => deleteUnreferencedImages(context));
 }

@@ -3,7 +3,7 @@ import { joinPath, type FilePath } from '../../domain/file-path';
 import { maxPhotoEdgePx } from '../../domain/limits';
 import type { ImageSize } from '../../platform/images';
 import { reportProgress, throwIfCancelled, type JobOptions } from '../files/job-progress';
-import { readIntactImageSize } from '../files/read-file-sizes';
+import { readIntactImageSize } from '../files/intact-image-sizes';
 import type { ServiceContext } from '../service-context';
 
 /** The largest attachment that stays below common mail limits after MIME encoding. */

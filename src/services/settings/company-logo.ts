@@ -1,7 +1,6 @@
 import type { ExternalFile } from '../../platform/file-system';
-import { deleteUnreferencedImages } from '../files/delete-unreferenced-images';
+import { tryDeleteUnreferencedImages } from '../files/delete-unreferenced-images';
 import { createImagePath, writeImageFiles } from '../files/image-files';
-import { runInBackground } from '../run-in-background';
 import type { ServiceContext } from '../service-context';
 import { updateSettings } from './update-settings';
 
@@ -23,10 +22,10 @@ export async function saveCompanyLogo(
     });
     await updateSettings(context, { companyLogoPath: targetPath });
   });
-  await runInBackground('deleteUnreferencedImages', () => deleteUnreferencedImages(context));
+  await tryDeleteUnreferencedImages(context);
 }
 
 export async function deleteCompanyLogo(context: ServiceContext): Promise<void> {
   await updateSettings(context, { companyLogoPath: null });
-  await runInBackground('deleteUnreferencedImages', () => deleteUnreferencedImages(context));
+  await tryDeleteUnreferencedImages(context);
 }

@@ -24,7 +24,7 @@ export async function readIntactImageSize(
 }
 
 /** Returns the sizes of image files in bytes. A missing or damaged file has no entry. */
-export async function readFileSizes(
+export async function readIntactImageSizes(
   context: ServiceContext,
   paths: readonly FilePath[],
 ): Promise<Map<FilePath, number>> {
