@@ -33,7 +33,7 @@ export function getMarkupMetrics({ width, height }: Size): MarkupMetrics {
   };
 }
 
-/** Returns null for an arrow or rectangle that is too small to be anything but a stray tap. */
+/** Returns null for an arrow or rectangle shorter than `outlineWidth`, such as from a tap. */
 export function createLineShape(
   { tool, color }: { tool: LineShape['tool']; color: MarkupColor },
   stroke: Stroke,

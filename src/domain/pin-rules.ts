@@ -33,7 +33,7 @@ export function updateLockout(state: DeviceState, epochMs: number): DeviceState 
   return { ...state, pinLockoutEndsAt: toTimestamp(epochMs + lockoutDurationMs) };
 }
 
-export function countPinFailure(state: DeviceState, epochMs: number): DeviceState {
+export function recordPinFailure(state: DeviceState, epochMs: number): DeviceState {
   const pinFailureCount = state.pinFailureCount + 1;
   const pinLockoutEndsAt =
     pinFailureCount >= maxPinFailureCount ? toTimestamp(epochMs + lockoutDurationMs) : null;

@@ -33,7 +33,7 @@ function addAuditorSignature(data: AuditData, signature: Signature): AuditData {
 /** Replaces an earlier signature that was never sent. */
 function addAuditeeSignature(data: AuditData, signature: Signature): AuditData {
   const unusedSignature = getUnusedAuditeeSignature(data);
-  const signatures = [...data.signatures.filter((kept) => kept !== unusedSignature), signature];
+  const signatures = [...data.signatures.filter((stored) => stored !== unusedSignature), signature];
   return updateAudit({ ...data, signatures }, { auditeeSignatureId: signature.id });
 }
 

@@ -15,7 +15,7 @@ export interface Action {
   /**
    * Resolves with true if `operation` succeeded, and never rejects. Shows any error. If the PIN
    * is required, asks for it and runs `operation` again, so ask for confirmation beforehand.
-   * A call while an earlier one is pending does nothing, which absorbs a double tap.
+   * A call while an earlier one is pending does nothing, so a double tap runs it once.
    */
   runAction: (operation: Operation, failureTitle?: string) => Promise<boolean>;
   isPending: boolean;

@@ -16,7 +16,7 @@ import { useServiceContext } from './use-service-context';
 
 export interface DraftFormOptions<Values extends FieldValues> {
   target: Pick<Draft, 'kind' | 'recordId' | 'auditId'>;
-  /** A field named `photos` must hold `PhotoContent[]`. The draft keeps those files alive. */
+  /** A field named `photos` must hold `PhotoContent[]`. The draft protects those files from cleanup. */
   schema: z.ZodType<Values, Values>;
   /** The stored record's values, or a new record's defaults. */
   initialValues: Values;

@@ -8,7 +8,7 @@ import { selectSettings, selectSeverities } from './settings-records';
 import type { Storage } from './storage';
 import type { RowSelection } from './table-persister';
 import { auditChildTableNames } from './tables';
-import { runWriteTransaction, selectById, type WriteScope } from './write-transaction';
+import { runWriteTransaction, createIdSelection, type WriteScope } from './write-transaction';
 
 async function selectAuditData(database: Database, auditId: string): Promise<AuditData | null> {
   const [audit] = await selectRecords(database, 'audits', 'WHERE id = ?', [auditId]);
@@ -99,7 +99,7 @@ export function writeAudits(
       column: 'auditId',
       ids: auditIds,
     })),
-    ...(deletedDraftId ? [selectById('drafts', deletedDraftId)] : []),
+    ...(deletedDraftId ? [createIdSelection('drafts', deletedDraftId)] : []),
   ];
   return runWriteTransaction(storage, selections, (scope) => {
     const audits = applyChange(auditIds.flatMap((id) => getScopedAudit(scope, id) ?? []));

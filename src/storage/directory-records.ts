@@ -10,7 +10,7 @@ import { selectRecords } from './row-codec';
 import { selectOne, type Page } from './sql';
 import type { Storage } from './storage';
 import type { RecordByTable } from './tables';
-import { runWriteTransaction, selectById } from './write-transaction';
+import { runWriteTransaction, createIdSelection } from './write-transaction';
 
 export type DirectoryTableName = 'locations' | 'contacts';
 
@@ -124,7 +124,7 @@ export function deleteDirectoryRow(
 ): Promise<void> {
   return runWriteTransaction(
     storage,
-    [selectById(tableName, id), { tableName: 'drafts' }],
+    [createIdSelection(tableName, id), { tableName: 'drafts' }],
     (scope) => {
       const otherDrafts = scope.getRecords('drafts').filter(({ recordId }) => recordId !== id);
       scope.setRecords(tableName, []);

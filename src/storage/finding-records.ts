@@ -8,7 +8,7 @@ import { selectAll, selectOne } from './sql';
 import type { Storage } from './storage';
 import type { RowSelection } from './table-persister';
 import type { TableName } from './tables';
-import { runWriteTransaction, selectById } from './write-transaction';
+import { runWriteTransaction, createIdSelection } from './write-transaction';
 
 export interface FindingTarget {
   auditId: string;
@@ -49,15 +49,15 @@ async function selectFindingRows(
   const reviewIds = await selectIds('reviews', 'findingId', [findingId]);
   const photoIds = await selectIds('photos', 'ownerId', [findingId, ...responseIds, ...reviewIds]);
   return [
-    selectById('audits', auditId),
+    createIdSelection('audits', auditId),
     // A new finding is numbered and counted with all the others.
     isStored
-      ? selectById('findings', findingId)
+      ? createIdSelection('findings', findingId)
       : { tableName: 'findings', column: 'auditId', ids: [auditId] },
     { tableName: 'responses', column: 'id', ids: responseIds },
     { tableName: 'reviews', column: 'id', ids: reviewIds },
     { tableName: 'photos', column: 'id', ids: photoIds },
-    ...(deletedDraftId ? [selectById('drafts', deletedDraftId)] : []),
+    ...(deletedDraftId ? [createIdSelection('drafts', deletedDraftId)] : []),
   ];
 }
 

@@ -1,10 +1,10 @@
 import { selectCount } from './sql';
 import type { Storage } from './storage';
 
-const tableNames = ['findings', 'responses', 'reviews', 'photos', 'signatures'];
+const exchangedTableNames = ['findings', 'responses', 'reviews', 'photos', 'signatures'];
 
 // The unary plus keeps the query planner on each table's primary key.
-const countForeignIdsSql = `SELECT COUNT(*) AS count FROM json_each(?2) AS ids WHERE ${tableNames
+const countForeignIdsSql = `SELECT COUNT(*) AS count FROM json_each(?2) AS ids WHERE ${exchangedTableNames
   .map((name) => `EXISTS (SELECT 1 FROM ${name} WHERE id = ids.value AND +auditId != ?1)`)
   .join(' OR ')}`;
 

@@ -1,7 +1,7 @@
 import { selectRecords } from './row-codec';
 import type { Storage } from './storage';
 import type { RecordByTable } from './tables';
-import { runWriteTransaction, selectById } from './write-transaction';
+import { runWriteTransaction, createIdSelection } from './write-transaction';
 
 type SingleRecordTableName = 'locations' | 'contacts' | 'drafts';
 
@@ -23,10 +23,10 @@ export function writeRecord<Name extends SingleRecordTableName>(
   record: RecordByTable[Name],
   deletedDraftId?: string,
 ): Promise<void> {
-  const draftSelections = deletedDraftId ? [selectById('drafts', deletedDraftId)] : [];
+  const draftSelections = deletedDraftId ? [createIdSelection('drafts', deletedDraftId)] : [];
   return runWriteTransaction(
     storage,
-    [selectById(tableName, record.id), ...draftSelections],
+    [createIdSelection(tableName, record.id), ...draftSelections],
     (scope) => {
       scope.setRecords(tableName, [record]);
       if (deletedDraftId) scope.setRecords('drafts', []);
@@ -39,7 +39,7 @@ export function deleteRecord(
   tableName: SingleRecordTableName,
   id: string,
 ): Promise<void> {
-  return runWriteTransaction(storage, [selectById(tableName, id)], (scope) =>
+  return runWriteTransaction(storage, [createIdSelection(tableName, id)], (scope) =>
     scope.setRecords(tableName, []),
   );
 }

@@ -10,7 +10,11 @@ import type { TableName } from './tables';
 const rowPageSize = 200;
 const maxRowLength = 20_000_000;
 
-function selectForeignOwner(tableName: TableName, column: string, ownerTable: TableName): string {
+function createForeignOwnerSql(
+  tableName: TableName,
+  column: string,
+  ownerTable: TableName,
+): string {
   const auditIdColumn = tableName === 'audits' ? 'id' : 'auditId';
   return `SELECT 1 FROM ${tableName} AS record JOIN ${ownerTable} AS owner
     ON owner.id = record.${column} WHERE owner.auditId != record.${auditIdColumn}`;
@@ -30,11 +34,11 @@ const violationQueries: Record<string, string> = {
     WHERE CASE origin WHEN 'owned' THEN severityId IS NULL
     ELSE json_type(senderSeverity) IS NOT 'object' END LIMIT 1`,
   sameAuditReferences: `${[
-    selectForeignOwner('responses', 'findingId', 'findings'),
-    selectForeignOwner('responses', 'signatureId', 'signatures'),
-    selectForeignOwner('reviews', 'findingId', 'findings'),
-    selectForeignOwner('audits', 'auditorSignatureId', 'signatures'),
-    selectForeignOwner('audits', 'auditeeSignatureId', 'signatures'),
+    createForeignOwnerSql('responses', 'findingId', 'findings'),
+    createForeignOwnerSql('responses', 'signatureId', 'signatures'),
+    createForeignOwnerSql('reviews', 'findingId', 'findings'),
+    createForeignOwnerSql('audits', 'auditorSignatureId', 'signatures'),
+    createForeignOwnerSql('audits', 'auditeeSignatureId', 'signatures'),
   ].join(' UNION ALL ')} LIMIT 1`,
 };
 

@@ -17,7 +17,7 @@ export interface WriteScope {
   ): void;
 }
 
-/** Runs in the write's turn of the queue, so no other write can make its result stale. */
+/** Runs in the write's `runExclusive` call, so no other write can make its result stale. */
 export type SelectionResolver = (database: Database) => Promise<RowSelection[]>;
 
 interface TableChange {
@@ -96,6 +96,6 @@ export async function runWriteTransaction<T>(
   return result;
 }
 
-export function selectById(tableName: TableName, id: string): RowSelection {
+export function createIdSelection(tableName: TableName, id: string): RowSelection {
   return { tableName, column: 'id', ids: [id] };
 }

@@ -32,7 +32,7 @@ export class BundleError extends UserFacingError {
   }
 }
 
-/** `problem` is a sentence that names the cause. */
+/** `problem` is a sentence for the user that names the cause. */
 export function createInvalidBundleError(problem: string, cause?: unknown): BundleError {
   return new BundleError('invalid', `${problem} Ask the sender to send it again.`, { cause });
 }

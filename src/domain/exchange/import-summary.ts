@@ -61,7 +61,9 @@ function summarizeRequest(
   const changedFindings = after.findings.filter(
     (finding) => finding.revision > getPreviousRevision(finding),
   );
-  const newFindingCount = changedFindings.filter((one) => getPreviousRevision(one) === 0).length;
+  const newFindingCount = changedFindings.filter(
+    (finding) => getPreviousRevision(finding) === 0,
+  ).length;
   const changedStates = after.findings.flatMap((finding) => {
     const previous = previousFindingsById.get(finding.id);
     const state = getFindingState(finding);

@@ -71,14 +71,14 @@ function renderHistory(reportFinding: ReportFinding, report: Report): Html[] {
 
 function renderFindingFacts(finding: Finding, { currentDate }: Report): Html {
   const { dueDate, withdrawnAt } = finding;
-  const isLate = isOverdue(finding, currentDate);
+  const isFindingOverdue = isOverdue(finding, currentDate);
   return renderFacts([
     { label: 'Area', value: finding.siteArea },
     { label: 'Hazard code', value: finding.hazardCode },
     {
-      label: isLate ? 'Due date (overdue)' : 'Due date',
+      label: isFindingOverdue ? 'Due date (overdue)' : 'Due date',
       value: dueDate === null ? '' : formatDate(dueDate, 'long'),
-      isAlert: isLate,
+      isAlert: isFindingOverdue,
     },
     { label: 'Assignee', value: finding.assigneeName },
     { label: 'Withdrawn', value: withdrawnAt === null ? '' : formatDay(withdrawnAt) },

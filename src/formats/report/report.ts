@@ -81,7 +81,7 @@ export function createReport(
     details: { ...details, signatures },
     findings,
     coverPhoto: selectCoverPhoto(findings),
-    // A received audit bears the sender's company name, which this device's logo does not match.
+    // A received audit has the sender's company name, which this device's logo does not match.
     logoPath: isOwned ? settings.companyLogoPath : null,
     paperSize: settings.paperSize,
     isDraft: details.audit.status === 'draft',

@@ -29,7 +29,7 @@ export async function listBackups({ platform }: ServiceContext): Promise<Backup[
     const sizeBytes = await platform.fileSystem.getFileSize(getBackupPath({ fileName }));
     if (fields && sizeBytes !== null) backups.push({ ...fields, sizeBytes });
   }
-  return backups.sort((left, right) => right.sequenceNumber - left.sequenceNumber);
+  return backups.sort((first, second) => second.sequenceNumber - first.sequenceNumber);
 }
 
 /** The list and the automatic backup's state are not rows, but screens read them as queries. */

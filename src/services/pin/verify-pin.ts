@@ -1,6 +1,6 @@
 import {
   clearedPinAttempts,
-  countPinFailure,
+  recordPinFailure,
   getRemainingLockoutMs,
   maxPinFailureCount,
   updateLockout,
@@ -38,7 +38,7 @@ export async function verifyPin(
   const state = await writeSingleton(storage, 'deviceState', (stored) => {
     const current = updateLockout(stored, epochMs);
     isAttemptCounted = current.pinLockoutEndsAt === null;
-    return isAttemptCounted ? countPinFailure(current, epochMs) : current;
+    return isAttemptCounted ? recordPinFailure(current, epochMs) : current;
   });
   if (state.pinSalt === null) throw new Error('verifyPin requires a stored pinSalt');
 
