@@ -1,7 +1,7 @@
 import { saveDraft } from '../../src/services/drafts/save-draft';
+import { saveSeverity } from '../../src/services/settings/severities';
 import { updateSettings } from '../../src/services/settings/update-settings';
 import { createPhoto } from '../../src/services/photos/create-photo';
-import { readSeverities, writeSeverities } from '../../src/storage/settings-records';
 import { sampleFindings } from '../sample-data/sample-findings';
 import { seedAudit } from '../sample-data/seed-audit';
 import type { Driver } from '../scenario-runner/driver';
@@ -136,14 +136,9 @@ export const scenarios: Scenario[] = [
     name: 'finding-editor-six-severities',
     async prepare(environment) {
       const { context, platform } = environment;
-      const addedSeverities = ['Very high', 'Critical', 'Stop work'].map((name, index) => ({
-        id: platform.crypto.createUuid(),
-        name,
-        rank: 3 + index,
-        defaultDueDays: 0,
-      }));
-      const severities = await readSeverities(context.storage);
-      await writeSeverities(context.storage, [...severities, ...addedSeverities]);
+      for (const name of ['Very high', 'Critical', 'Stop work']) {
+        await saveSeverity(context, { id: platform.crypto.createUuid(), name, defaultDueDays: 0 });
+      }
       await prepareAudit(environment);
     },
     open: openFilledFinding,

@@ -50,9 +50,3 @@ export function writeSingleton<Name extends SingletonTableName>(
     return record;
   });
 }
-
-export function writeSeverities(storage: Storage, severities: readonly Severity[]): Promise<void> {
-  return runWriteTransaction(storage, [{ tableName: 'severities' }], (scope) =>
-    scope.setRecords('severities', severities),
-  );
-}

@@ -5,7 +5,7 @@ import { indexById } from '../record-list';
 import type { AuditStatus } from '../records/audit';
 import type { Finding } from '../records/finding';
 import type { Bundle, RequestBundle, ResponseBundle } from './bundle';
-import { describeBundle, findImportEntry, type BundleDescription } from './bundle-log';
+import { describeBundle, type BundleDescription } from './bundle-log';
 
 export interface RequestChanges {
   kind: 'request';
@@ -36,7 +36,6 @@ export type ImportSummary = BundleDescription & {
   auditTitle: string;
   /** The audit's status after the import. */
   status: AuditStatus;
-  isReimport: boolean;
   newPhotoCount: number;
   /** Photos that the sender could not include, because their files were missing. */
   omittedPhotoCount: number;
@@ -109,7 +108,6 @@ export function summarizeImport(
     auditId: after.audit.id,
     auditTitle: after.audit.title,
     status: after.audit.status,
-    isReimport: before !== null && findImportEntry(before, bundle.bundleId) !== undefined,
     newPhotoCount: countNewRecords(before?.photos ?? [], after.photos),
     omittedPhotoCount: bundle.omittedPhotoIds.length,
     ...(bundle.kind === 'request'

@@ -5,7 +5,6 @@ import type { SendPurpose } from '../../domain/exchange/send-availability';
 import { getAuditDetails } from '../audits/change-audit';
 import type { JobOptions } from '../files/job-progress';
 import { runFileJob } from '../files/run-file-job';
-import { maxEmailBytes } from '../photos/photo-reduction';
 import { createChangeContext, type ServiceContext } from '../service-context';
 import { measureBundle } from './measure-bundle';
 
@@ -19,8 +18,6 @@ export interface BundlePlan extends Omit<BundleDescription, 'bundleId'> {
   fullByteCount: number;
   /** False if the default is already full size. */
   isReduced: boolean;
-  /** False if the default exceeds the email limit even with the smallest photos. */
-  fitsEmail: boolean;
   missingPhotoFindingNumbers: number[];
 }
 
@@ -44,7 +41,6 @@ export function planBundle(
       defaultByteCount: measured.estimatedByteCount,
       fullByteCount: measured.fullByteCount,
       isReduced: measured.reduction.edgePx !== null,
-      fitsEmail: measured.estimatedByteCount <= maxEmailBytes,
       missingPhotoFindingNumbers: measured.missingPhotoFindingNumbers,
     };
   });

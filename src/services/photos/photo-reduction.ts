@@ -54,7 +54,6 @@ export interface ReductionPlan {
   estimatedBytes: number;
   /** JPEG bytes of the unchanged images. */
   originalBytes: number;
-  isWithinBudget: boolean;
 }
 
 /** Returns the image at `path` as it is to be embedded, or null if it is in `missingPaths`. */
@@ -147,7 +146,6 @@ export async function planPhotoReduction(
     edgePx,
     estimatedBytes,
     originalBytes,
-    isWithinBudget: estimatedBytes <= budgetBytes,
   });
 
   const hasOversizedImage = images.some(({ width, height }) => Math.max(width, height) > maxEdgePx);

@@ -39,7 +39,8 @@ describe('150 detailed photos of about 600 KB', () => {
   it('are planned as reduced to fit email', async () => {
     const plan = await planBundle(seeded.auditor.context, seeded.auditId, 'request');
 
-    expect(plan).toMatchObject({ photoCount: 150, isReduced: true, fitsEmail: true });
+    expect(plan).toMatchObject({ photoCount: 150, isReduced: true });
+    expect(plan.defaultByteCount).toBeLessThanOrEqual(emailLimitBytes);
     expect(plan.fullByteCount).toBeGreaterThan(100_000_000);
   });
 
@@ -58,7 +59,9 @@ it('plans a bundle as too large for email if the smallest photos do not fit', as
   const image = await createDetailedPhoto(0, { width: 640, height: 480 });
   const { auditor, auditId } = await startWithPhotos(Array(600).fill(image));
 
-  expect(await planBundle(auditor.context, auditId, 'request')).toMatchObject({ fitsEmail: false });
+  const plan = await planBundle(auditor.context, auditId, 'request');
+
+  expect(plan.defaultByteCount).toBeGreaterThan(emailLimitBytes);
 });
 
 it('transfers 500 full-size photos, 300 of them of 600 KB, in steps of at most 8 MB', async () => {

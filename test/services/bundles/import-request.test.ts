@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { countAnswers } from '../../../src/domain/answer-state';
 import { getFinding } from '../../../src/domain/audit-data';
 import { getAuditDetails } from '../../../src/services/audits/change-audit';
+import { saveSeverity } from '../../../src/services/settings/severities';
 import { updateSettings } from '../../../src/services/settings/update-settings';
-import { readSeverities, writeSeverities } from '../../../src/storage/settings-records';
+import { severityIds } from '../../support/builders';
 import {
   answerFindings,
   importBundleBytes,
@@ -25,11 +26,7 @@ import { startWithRequest } from './pending-bundles';
 describe('a request', () => {
   it("shows the sender's settings instead of the recipient's", async () => {
     const { auditor, auditee, auditId, firstId } = await startExchange();
-    const severities = await readSeverities(auditor.context.storage);
-    await writeSeverities(
-      auditor.context.storage,
-      severities.map((one) => ({ ...one, name: `S${one.rank}` })),
-    );
+    await saveSeverity(auditor.context, { id: severityIds.medium, name: 'S1', defaultDueDays: 7 });
     await updateSettings(auditor.context, { findingLabel: 'Hazard' });
 
     await sendRequest(auditor, auditee, auditId);

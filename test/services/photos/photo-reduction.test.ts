@@ -72,7 +72,10 @@ it('lowers the size of the remaining images if the estimate was too low', async 
 it('stops at 640 px and reports that the budget is exceeded', async () => {
   const { createPlan } = await setUpImages(2);
 
-  expect(await createPlan(1000)).toMatchObject({ edgePx: 640, isWithinBudget: false });
+  const plan = await createPlan(1000);
+
+  expect(plan.edgePx).toBe(640);
+  expect(plan.estimatedBytes).toBeGreaterThan(plan.budgetBytes);
 });
 
 it('encodes each image once after planning', async () => {
