@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { exportBundleBytes, importBundleBytes, startExchange } from '../support/exchange';
+import { createRequestBytes, importBundleBytes } from '../support/exchange';
 import { renderApp } from '../support/render-app';
 import { createSeededDevice, seedAudit, seedSignature } from '../support/seed-records';
 
@@ -12,11 +12,6 @@ async function renderDraftAndSignedAudit() {
   const app = await renderApp(device);
   await app.findByText('Yard walk');
   return app;
-}
-
-async function createRequestBytes() {
-  const { auditor, auditId } = await startExchange();
-  return exportBundleBytes(auditor, auditId);
 }
 
 describe('the audit list', () => {

@@ -1,4 +1,5 @@
 import {
+  createRequestBytes,
   exportBundleBytes,
   importBundleBytes,
   startAnsweredExchange,
@@ -6,11 +7,6 @@ import {
 } from '../support/exchange';
 import { renderApp } from '../support/render-app';
 import { createTestDevice } from '../support/test-device';
-
-async function createRequestBytes() {
-  const { auditor, auditId } = await startExchange();
-  return exportBundleBytes(auditor, auditId);
-}
 
 it('imports the file that launched the app', async () => {
   const device = await createTestDevice();

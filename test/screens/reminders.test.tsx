@@ -65,7 +65,7 @@ describe('the banner', () => {
     await waitFor(() => expect(app.device.systemSettingsOpenCount).toBe(1));
   });
 
-  it('gives way to scheduled reminders when the app returns with permission', async () => {
+  it('is replaced by scheduled reminders when the app returns with permission', async () => {
     const app = await renderApp(await createDevice('denied'));
     await app.findByText('Reminders are off');
 

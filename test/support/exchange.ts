@@ -100,6 +100,12 @@ export async function startExchange({ photoCount = 0 } = {}) {
   return { auditor, auditee, auditId, firstId, secondId };
 }
 
+/** Returns the request of a new `startExchange`. */
+export async function createRequestBytes() {
+  const { auditor, auditId } = await startExchange();
+  return exportBundleBytes(auditor, auditId);
+}
+
 /** As `startExchange`, after the auditor has imported an answer to both findings. */
 export async function startAnsweredExchange({ photoCount = 0 } = {}) {
   const exchange = await startExchange({ photoCount });

@@ -1,32 +1,23 @@
-import { waitFor } from '@testing-library/react-native';
-
-import { getAuditDetails } from '../../src/services/audits/change-audit';
 import { drawStroke } from './drawing';
-import { renderApp, type RenderedApp } from './render-app';
-import { createSeededDevice, restartServices, seedAudit, seedFinding } from './seed-records';
-
-const description = 'No guard on the conveyor';
+import { openAudit, saveAndClose } from './finding-editor';
+import type { RenderedApp } from './render-app';
+import { seedFinding } from './seed-records';
 
 /** Renders the app in the editor of a stored finding with `photoCount` photos of 64 x 48 pixels. */
 export async function openFindingWithPhotos(photoCount: number) {
-  const { device, seeded } = await createSeededDevice(async (phone) => {
-    const auditId = await seedAudit(phone);
-    await seedFinding(phone, auditId, { description, photoCount });
-    return { auditId, context: phone.context };
-  });
-  const app = await renderApp(device);
-  await app.press(/Crushing plant walkdown/);
-  await app.press(new RegExp(description));
+  const { app, device, readStoredAudit } = await openAudit((phone, auditId) =>
+    seedFinding(phone, auditId, { photoCount }),
+  );
+  await app.press(/Guard missing/);
+  await app.findByLabelText('Description');
 
   /** Saves the finding, ends the app's process and returns the photos that are in the database. */
   async function saveAndReadPhotos() {
-    await app.press('Save');
-    await waitFor(() => app.getByRole('button', { name: 'Sign off' }));
-    const { context } = await restartServices({ device, context: seeded.context });
-    return (await getAuditDetails(context, seeded.auditId)).photos;
+    await saveAndClose(app);
+    return (await readStoredAudit()).photos;
   }
 
-  return { app, saveAndReadPhotos };
+  return { app, device, saveAndReadPhotos };
 }
 
 /** Renders the app in the annotator of a finding's only photo. */

@@ -7,16 +7,10 @@ import {
   waitUntilEditorCloses,
   waitUntilPickerIsIdle,
 } from '../../support/finding-editor';
+import { openFindingWithPhotos } from '../../support/photo-screens';
 import type { RenderedApp } from '../../support/render-app';
 import { seedFinding } from '../../support/seed-records';
 import { createTestImage } from '../../support/test-images';
-
-async function openFindingWithPhotos(photoCount: number) {
-  const opened = await openAudit((phone, auditId) => seedFinding(phone, auditId, { photoCount }));
-  await opened.app.press(/Guard missing/);
-  await opened.app.findByLabelText('Description');
-  return opened;
-}
 
 async function terminateWithCameraOpen(app: RenderedApp, pendingPhotos: Uint8Array[]) {
   const takePhoto = jest.spyOn(app.device.platform.photoPicker, 'takePhoto');

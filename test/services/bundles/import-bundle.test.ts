@@ -42,7 +42,10 @@ describe('importing the same bundle again', () => {
     await importBundleBytes(auditee, request);
 
     const { photos, signatures } = await getAuditDetails(auditee.context, auditId);
-    const paths = [...photos.map((one) => one.filePath), ...signatures.map((one) => one.imagePath)];
+    const paths = [
+      ...photos.map(({ filePath }) => filePath),
+      ...signatures.map(({ imagePath }) => imagePath),
+    ];
     expect(paths.map((path) => auditee.device.fileSystem.hasFile(path))).toEqual([
       true,
       true,
@@ -66,7 +69,7 @@ describe('importing the same bundle again', () => {
 });
 
 describe('a locked audit', () => {
-  async function startLocked() {
+  async function startWithLockedAudit() {
     const exchange = await startWithResponse();
     await changeAudit(exchange.auditor.context, exchange.auditId, (data) =>
       updateAudit(data, { lockedByPin: true }),
@@ -75,7 +78,7 @@ describe('a locked audit', () => {
   }
 
   it('refuses the import without the PIN', async () => {
-    const { auditor, auditId, response } = await startLocked();
+    const { auditor, auditId, response } = await startWithLockedAudit();
     const expected = await readDeviceState(auditor, auditId);
 
     await expect(importBundleBytes(auditor, response)).rejects.toBeInstanceOf(PinRequiredError);
@@ -84,7 +87,7 @@ describe('a locked audit', () => {
   });
 
   it('continues after the PIN without reading the file again', async () => {
-    const { auditor, response } = await startLocked();
+    const { auditor, response } = await startWithLockedAudit();
     const copyFile = jest.spyOn(auditor.context.platform.fileSystem, 'copyFile');
 
     const summary = await importBundleBytes(auditor, response, {

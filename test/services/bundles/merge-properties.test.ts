@@ -21,7 +21,7 @@ function shuffleTwice(files: Uint8Array[], seed: number) {
     .flat();
 }
 
-async function importAll(recipient: ServiceDevice, files: Uint8Array[], auditId: string) {
+async function importBundles(recipient: ServiceDevice, files: Uint8Array[], auditId: string) {
   for (const bytes of files) await importBundleBytes(recipient, bytes);
   return readExchangedRecords(recipient, auditId);
 }
@@ -59,8 +59,12 @@ it('gives an auditee the same audit for any order and repetition of the requests
     fc.asyncProperty(stepsArbitrary, fc.nat(), async (steps, seed) => {
       const { requests, auditId } = await simulateExchange(steps);
 
-      const expected = await importAll(await startServices(), requests, auditId);
-      const actual = await importAll(await startServices(), shuffleTwice(requests, seed), auditId);
+      const expected = await importBundles(await startServices(), requests, auditId);
+      const actual = await importBundles(
+        await startServices(),
+        shuffleTwice(requests, seed),
+        auditId,
+      );
 
       expect(actual).toEqual(expected);
     }),
@@ -73,9 +77,9 @@ it('gives the auditor the same audit for any order and repetition of the respons
       const { auditor, responses, auditId } = await simulateExchange(steps);
       const restore = await createRestorePoint(auditor, auditId);
 
-      const expected = await importAll(auditor, responses, auditId);
+      const expected = await importBundles(auditor, responses, auditId);
       await restore();
-      const actual = await importAll(auditor, shuffleTwice(responses, seed), auditId);
+      const actual = await importBundles(auditor, shuffleTwice(responses, seed), auditId);
 
       expect(actual).toEqual(expected);
     }),
@@ -115,7 +119,7 @@ it('stores every sent answer to a finding that the auditor has', () =>
     fc.asyncProperty(stepsArbitrary, async (steps) => {
       const { auditor, responses, auditId } = await simulateExchange(steps);
 
-      const owned = await importAll(auditor, responses, auditId);
+      const owned = await importBundles(auditor, responses, auditId);
 
       const findingIds = owned?.findings.map(({ id }) => id) ?? [];
       const expectedResponses = responses
@@ -135,7 +139,7 @@ it("gives an auditee the auditor's finding states with the latest request", () =
       auditor.device.advanceClock(60_000);
       await simulation.sendRequest();
 
-      const received = await importAll(auditees[0], [...requests].reverse(), auditId);
+      const received = await importBundles(auditees[0], [...requests].reverse(), auditId);
 
       const { findings } = await getAuditDetails(auditor.context, auditId);
       const expectedFindings = findings.map(({ id, findingNumber, reviewState, withdrawnAt }) =>

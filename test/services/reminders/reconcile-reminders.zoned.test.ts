@@ -25,13 +25,13 @@ beforeEach(async () => {
   });
 });
 
-async function reconcile() {
+async function reconcileAndListPending() {
   await reconcileReminders(phone.context);
   return phone.device.notificationScheduler.getPending();
 }
 
 async function reconcileFireTimes() {
-  return (await reconcile()).map(({ fireAtMs }) => new Date(fireAtMs));
+  return (await reconcileAndListPending()).map(({ fireAtMs }) => new Date(fireAtMs));
 }
 
 it('fires at 09:00 local time, the offset before the due date', async () => {
@@ -83,13 +83,13 @@ it.each([
   await storeOwnedFindings(phone, [reminded]);
   phone.device.setClock(currentTime);
 
-  expect(await reconcile()).toHaveLength(expectedCount);
+  expect(await reconcileAndListPending()).toHaveLength(expectedCount);
 });
 
 it('names the finding that is due today', async () => {
   await storeOwnedFindings(phone, [{ ...reminded, description: 'Ladder loose' }]);
 
-  expect(await reconcile()).toMatchObject([
+  expect(await reconcileAndListPending()).toMatchObject([
     { title: '1 finding due today', body: 'Due today: Ladder loose' },
   ]);
 });
@@ -100,7 +100,7 @@ it('combines the findings of one date and names the most urgent', async () => {
     { dueDate: '2027-01-16', reminderDaysBefore: 1, description: 'Ladder loose' },
   ]);
 
-  expect(await reconcile()).toMatchObject([
+  expect(await reconcileAndListPending()).toMatchObject([
     { title: '2 findings due soon', body: 'Due tomorrow: Ladder loose (and 1 more)' },
   ]);
 });
@@ -114,28 +114,28 @@ it.each<[string, Partial<Finding>]>([
 ])('schedules nothing for a finding that %s', async (_name, fields) => {
   await storeOwnedFindings(phone, [{ ...reminded, ...fields }]);
 
-  expect(await reconcile()).toEqual([]);
+  expect(await reconcileAndListPending()).toEqual([]);
 });
 
 it('schedules nothing while permission is denied', async () => {
   phone.device.notificationScheduler.permission = 'denied';
   await storeOwnedFindings(phone, [reminded]);
 
-  expect(await reconcile()).toEqual([]);
+  expect(await reconcileAndListPending()).toEqual([]);
 });
 
 it('cancels the reminders of a deleted audit', async () => {
   const auditId = await storeOwnedFindings(phone, [reminded]);
-  await reconcile();
+  await reconcileAndListPending();
 
   await deleteAudit(phone.context, auditId);
 
-  expect(await reconcile()).toEqual([]);
+  expect(await reconcileAndListPending()).toEqual([]);
 });
 
 it('moves a notification that was scheduled in another time zone', async () => {
   await storeOwnedFindings(phone, [reminded]);
-  for (const pending of await reconcile()) {
+  for (const pending of await reconcileAndListPending()) {
     await phone.device.notificationScheduler.schedule({
       ...pending,
       fireAtMs: pending.fireAtMs + 3_600_000,
@@ -147,21 +147,21 @@ it('moves a notification that was scheduled in another time zone', async () => {
 
 it('schedules nothing again when nothing changed', async () => {
   await storeOwnedFindings(phone, [reminded]);
-  await reconcile();
+  await reconcileAndListPending();
   const schedule = jest.spyOn(phone.device.notificationScheduler, 'schedule');
 
-  await reconcile();
+  await reconcileAndListPending();
 
   expect(schedule).not.toHaveBeenCalled();
 });
 
 it('schedules a listed notification again after a new launch', async () => {
   await storeOwnedFindings(phone, [reminded]);
-  await reconcile();
+  await reconcileAndListPending();
   phone = await restartServices(phone);
   const schedule = jest.spyOn(phone.device.notificationScheduler, 'schedule');
 
-  await reconcile();
+  await reconcileAndListPending();
 
   expect(schedule).toHaveBeenCalledTimes(1);
 });
@@ -169,7 +169,11 @@ it('schedules a listed notification again after a new launch', async () => {
 it('coalesces simultaneous calls into one run', async () => {
   const listScheduled = jest.spyOn(phone.device.notificationScheduler, 'listScheduled');
 
-  await Promise.all([reconcile(), reconcile(), reconcile()]);
+  await Promise.all([
+    reconcileAndListPending(),
+    reconcileAndListPending(),
+    reconcileAndListPending(),
+  ]);
 
   expect(listScheduled).toHaveBeenCalledTimes(1);
 });
@@ -179,9 +183,9 @@ it('recovers in the run after a failed one', async () => {
   jest
     .spyOn(phone.device.notificationScheduler, 'schedule')
     .mockRejectedValueOnce(new Error('schedule failed'));
-  await expect(reconcile()).rejects.toThrow('schedule failed');
+  await expect(reconcileAndListPending()).rejects.toThrow('schedule failed');
 
-  expect(await reconcile()).toHaveLength(1);
+  expect(await reconcileAndListPending()).toHaveLength(1);
 });
 
 describe('an auditee is reminded only of an unanswered finding', () => {
@@ -233,6 +237,6 @@ describe('an auditee is reminded only of an unanswered finding', () => {
     const history = getFindingHistory(await getAuditDetails(phone.context, auditId), findingId);
 
     expect(getAnswerState(history)).toBe(expectedState);
-    expect(await reconcile()).toHaveLength(expectedState === 'unanswered' ? 1 : 0);
+    expect(await reconcileAndListPending()).toHaveLength(expectedState === 'unanswered' ? 1 : 0);
   });
 });
