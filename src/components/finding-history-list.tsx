@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { AuditDetails } from '../domain/audit-data';
-import { getReviewLabel, outcomeLabels, type HistoryEntry } from '../domain/finding-history';
+import { getEntryId, summarizeEntry, type HistoryEntry } from '../domain/finding-history';
 import { formatRelativeDateTime } from '../domain/format-date';
 import { getOwnedPhotos } from '../domain/owned-photos';
 import type { Review } from '../domain/records/review';
@@ -34,31 +34,20 @@ function HistoryItem({
   entry: HistoryEntry;
 }): ReactElement {
   const currentDate = useCurrentDate();
-  const { id, note, roundNumber } = entry.kind === 'review' ? entry.review : entry.response;
-  const { authorName, timestamp, ...itemProps } =
+  const { result, authorName, occurredAt, roundNumber, note } = summarizeEntry(entry, details);
+  const itemProps =
     entry.kind === 'review'
-      ? {
-          ...decisionStyles[entry.review.decision],
-          title: getReviewLabel(entry.review),
-          authorName: details.audit.auditorName,
-          timestamp: entry.review.reviewedAt,
-        }
-      : {
-          icon: 'reply' as const,
-          tone: 'info' as const,
-          title: `Response: ${outcomeLabels[entry.response.outcome]}`,
-          authorName: entry.response.authorName,
-          timestamp: entry.response.respondedAt,
-        };
+      ? { ...decisionStyles[entry.review.decision], title: result }
+      : ({ icon: 'reply', tone: 'info', title: `Response: ${result}` } as const);
   const caption = joinDetails([
     isolateDirection(authorName),
-    formatRelativeDateTime(timestamp, currentDate),
+    formatRelativeDateTime(occurredAt, currentDate),
     roundNumber > 0 && `Round ${roundNumber}`,
   ]);
   return (
     <TimelineItem {...itemProps} caption={caption}>
       {note !== '' && <Text variant="bodySmall">{note}</Text>}
-      <PhotoStrip photos={getOwnedPhotos(details, id)} ownerName={entry.kind} />
+      <PhotoStrip photos={getOwnedPhotos(details, getEntryId(entry))} ownerName={entry.kind} />
     </TimelineItem>
   );
 }

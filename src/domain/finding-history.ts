@@ -1,4 +1,5 @@
-import { getFinding, type AuditData } from './audit-data';
+import { getFinding, type AuditData, type AuditDetails } from './audit-data';
+import type { Timestamp } from './calendar-date';
 import { isActive } from './finding-state';
 import { groupRecords } from './record-list';
 import type { Finding } from './records/finding';
@@ -99,4 +100,31 @@ export function getHistoryEntries(history: FindingHistory): HistoryEntry[] {
   }
   for (const response of remainingResponses) entries.push({ kind: 'response', response });
   return entries;
+}
+
+/** The fields that responses and reviews have in common. */
+export interface EntrySummary {
+  type: 'Response' | 'Review';
+  /** The response's outcome or the review's decision. */
+  result: string;
+  authorName: string;
+  occurredAt: Timestamp;
+  /** 0 before the first request. */
+  roundNumber: number;
+  note: string;
+}
+
+export function summarizeEntry(entry: HistoryEntry, { audit }: AuditDetails): EntrySummary {
+  if (entry.kind === 'response') {
+    const { outcome, authorName, respondedAt: occurredAt, roundNumber, note } = entry.response;
+    const result = outcomeLabels[outcome];
+    return { type: 'Response', result, authorName, occurredAt, roundNumber, note };
+  }
+  const { reviewedAt: occurredAt, roundNumber, note } = entry.review;
+  const result = getReviewLabel(entry.review);
+  return { type: 'Review', result, authorName: audit.auditorName, occurredAt, roundNumber, note };
+}
+
+export function getEntryId(entry: HistoryEntry): string {
+  return entry.kind === 'response' ? entry.response.id : entry.review.id;
 }

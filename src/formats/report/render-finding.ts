@@ -1,13 +1,13 @@
 import { toLocalDate, type Timestamp } from '../../domain/calendar-date';
-import type { HistoryEntry } from '../../domain/finding-history';
+import { getEntryId, summarizeEntry, type HistoryEntry } from '../../domain/finding-history';
 import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
 import { joinDetails, truncateLine } from '../../domain/text';
-import { getExportedSeverity, getFindingRemarks, summarizeEntry } from '../finding-labels';
+import { getExportedSeverity, getFindingRemarks } from '../exported-finding';
 import { html, renderText, type Html } from './html';
 import { getAspectRatio, renderPhotoRows } from './render-photos';
-import { getEntryId, type ImageUris, type Report, type ReportFinding } from './report';
+import type { ImageUris, Report, ReportFinding } from './report';
 import { renderFacts, renderSeverity, renderStateChip } from './report-elements';
 
 const maxHeadingLength = 160;

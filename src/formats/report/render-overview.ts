@@ -3,7 +3,7 @@ import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate, formatShortDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
 import { joinDetails, toInlineLabel, truncateLine } from '../../domain/text';
-import { getExportedSeverity, getFindingRemarks, hasContent } from '../finding-labels';
+import { getExportedSeverity, getFindingRemarks, hasContent } from '../exported-finding';
 import { html, renderText, type Html } from './html';
 import type { ImageUris, Report } from './report';
 import {

@@ -41,10 +41,6 @@ export interface Report {
 /** `data:` URIs by image path. A path without an entry is rendered as a placeholder. */
 export type ImageUris = ReadonlyMap<FilePath, Html>;
 
-export function getEntryId(entry: HistoryEntry): string {
-  return entry.kind === 'response' ? entry.response.id : entry.review.id;
-}
-
 function createReportFindings(details: AuditDetails): ReportFinding[] {
   const photosByOwnerId = groupPhotosByOwnerId(details);
   return getFindingHistories(details).map((history) => {

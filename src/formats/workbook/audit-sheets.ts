@@ -6,6 +6,8 @@ import {
   getFindingHistories,
   getHistoryEntries,
   getLatestResponses,
+  summarizeEntry,
+  type EntrySummary,
   type FindingHistory,
 } from '../../domain/finding-history';
 import {
@@ -17,12 +19,7 @@ import {
 import { groupPhotosByOwnerId } from '../../domain/owned-photos';
 import type { Finding } from '../../domain/records/finding';
 import { joinDetails } from '../../domain/text';
-import {
-  getExportedSeverity,
-  getFindingRemarks,
-  summarizeEntry,
-  type EntrySummary,
-} from '../finding-labels';
+import { getExportedSeverity, getFindingRemarks } from '../exported-finding';
 import { createSheet, toDateCell, type Cell, type Sheet } from './sheet';
 
 function toDayCell(timestamp: Timestamp | null): Cell {
