@@ -4,7 +4,7 @@ import { readNewAuditInput } from '../storage/audit-prefill';
 import { readDraft } from '../storage/draft-records';
 import { readRecord } from '../storage/single-records';
 import { useCurrentDate } from './use-current-date';
-import { useSnapshotQuery, useStorageQuery, type StorageQuery } from './use-storage-query';
+import { useSnapshotQuery, type StorageQuery } from './use-storage-query';
 
 export interface AuditEditorData {
   /** Null for a new audit. */
@@ -26,15 +26,4 @@ export function useAuditEditorData(
       : await readNewAuditInput(storage, { id: auditId, locationId }, currentDate);
     return { audit, initialValues, draft: await readDraft(storage, 'audit', auditId) };
   });
-}
-
-/** Returns undefined if `id` names no record. */
-export function useDirectoryName(
-  tableName: 'locations' | 'contacts',
-  id: string,
-): string | undefined {
-  const { data } = useStorageQuery(['directoryName', tableName, id], (storage) =>
-    readRecord(storage, tableName, id),
-  );
-  return data?.name;
 }

@@ -8,6 +8,7 @@ import {
   type DirectoryTableName,
 } from '../storage/directory-records';
 import { readDraft } from '../storage/draft-records';
+import { readRecord } from '../storage/single-records';
 import type { RecordByTable } from '../storage/tables';
 import { useCurrentDate } from './use-current-date';
 import { usePagedQuery, useSnapshotQuery, useStorageQuery } from './use-storage-query';
@@ -63,4 +64,15 @@ export function useDirectoryEditorData<Name extends DirectoryTableName>(
     entry: await readDirectoryEntry(storage, tableName, id, currentDate),
     draft: await readDraft(storage, draftKind, id),
   }));
+}
+
+/** Returns undefined if `id` names no record. */
+export function useDirectoryName(
+  tableName: 'locations' | 'contacts',
+  id: string,
+): string | undefined {
+  const { data } = useStorageQuery(['directoryName', tableName, id], (storage) =>
+    readRecord(storage, tableName, id),
+  );
+  return data?.name;
 }

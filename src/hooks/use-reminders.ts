@@ -1,16 +1,13 @@
-import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
-import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 
-import type { StackParamList } from '../navigation/routes';
 import { reconcileReminders } from '../services/reminders/reconcile-reminders';
 import { runInBackground } from '../services/run-in-background';
 import type { TableName } from '../storage/tables';
 import { blockingPermissionKey, useRequestReminderPermission } from './use-reminder-permission';
-import { usePlatform, useServiceContext } from './use-service-context';
-
-type RootNavigation = NavigationContainerRef<ParamListBase>;
+import { useReminderTaps } from './use-reminder-taps';
+import { useRootNavigation } from './use-root-navigation';
+import { useServiceContext } from './use-service-context';
 
 const reminderTableNames: readonly TableName[] = [
   'audits',
@@ -20,44 +17,20 @@ const reminderTableNames: readonly TableName[] = [
   'settings',
 ];
 
-/**
- * The screens that can be closed without losing input. `Response` saves its answer on leaving; if
- * it stayed open, its stale form could overwrite the same answer edited on a screen above it.
- */
-const closableRouteNames = new Set<string>([
-  'Tabs',
-  'Audit',
-  'AuditTimeline',
-  'Finding',
-  'FindingList',
-  'Response',
-  'Location',
-  'Contact',
-  'Settings',
-  'Backups',
-  'Privacy',
-] satisfies (keyof StackParamList)[]);
-
-function useRootNavigation(): RootNavigation {
-  const navigation = useContext(NavigationContainerRefContext);
-  if (!navigation) throw new Error('useReminders requires a NavigationContainer ancestor');
-  return navigation;
-}
-
 function useReconciliation(): void {
   const context = useServiceContext();
   const queryClient = useQueryClient();
   useEffect(() => {
-    function startReconciling(): void {
+    function startReconciliation(): void {
       void runInBackground('reconcileReminders', () => reconcileReminders(context));
     }
-    startReconciling();
+    startReconciliation();
     const unsubscribeFromCommits = context.storage.subscribeToCommits((tableNames) => {
-      if (tableNames.some((name) => reminderTableNames.includes(name))) startReconciling();
+      if (tableNames.some((name) => reminderTableNames.includes(name))) startReconciliation();
     });
     const unsubscribeFromLifecycle = context.platform.appShell.subscribeToLifecycle((state) => {
       if (state !== 'foreground') return;
-      startReconciling();
+      startReconciliation();
       void queryClient.invalidateQueries({ queryKey: blockingPermissionKey });
     });
     return () => {
@@ -92,25 +65,9 @@ function usePermissionPrompt(): void {
   }, [storage, navigation, requestPermission]);
 }
 
-/** Returns to the Due tab. If that would close an editor, opens the same findings above it. */
-function openDueFindings(navigation: RootNavigation): void {
-  const routes = navigation.getRootState()?.routes ?? [];
-  if (routes.every(({ name }) => closableRouteNames.has(name))) {
-    navigation.dispatch(CommonActions.navigate('Tabs', { screen: 'Due' }, { pop: true }));
-  } else {
-    const params: StackParamList['FindingList'] = { title: 'Due', filter: { state: 'open' } };
-    navigation.dispatch(CommonActions.navigate('FindingList', params));
-  }
-}
-
 /** Reconciles reminders, asks for permission and handles taps. Call it once. */
 export function useReminders(): void {
-  const { notificationScheduler } = usePlatform();
-  const navigation = useRootNavigation();
   useReconciliation();
   usePermissionPrompt();
-  useEffect(
-    () => notificationScheduler.subscribeToTaps(() => openDueFindings(navigation)),
-    [notificationScheduler, navigation],
-  );
+  useReminderTaps();
 }

@@ -8,7 +8,7 @@ import { Sheet } from '../../ui/sheet';
 import { MissingPhotosBanner } from '../missing-photos-banner';
 import { ExportSizeBanner } from './export-size-banner';
 import { useExportActions } from './use-export-actions';
-import { useExportEstimate, type ExportFormat } from './use-export-estimate';
+import { useExportEstimate, type ExportFormat } from '../../hooks/use-export-estimate';
 
 interface ExportSheetProps {
   auditId: string;

@@ -10,7 +10,7 @@ import { applyLocationPrefill } from '../../domain/audit-prefill';
 import { formatDate } from '../../domain/format-date';
 import type { AuditInput } from '../../domain/records/audit';
 import { useAction } from '../../hooks/use-action';
-import { useDirectoryName } from '../../hooks/use-audit-editor-data';
+import { useDirectoryName } from '../../hooks/use-directory';
 import type { ServiceContext } from '../../services/service-context';
 import { readLocationPrefill } from '../../storage/audit-prefill';
 import { PickerField } from './picker-field';

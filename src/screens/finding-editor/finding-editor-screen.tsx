@@ -8,7 +8,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { FindingForm } from './finding-form';
-import { useFindingEditorData, type FindingEditorData } from './use-finding-editor-data';
+import { useFindingEditorData, type FindingEditorData } from '../../hooks/use-finding-editor-data';
 
 /** A draft still opens in a full audit, so that its text can be read or discarded. */
 function isOverLimit({ details, draft }: FindingEditorData, findingId: string): boolean {

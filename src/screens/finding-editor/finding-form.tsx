@@ -29,7 +29,7 @@ import { HazardCodeRow } from './hazard-code-row';
 import { DueDateRow, ReminderRow } from './schedule-rows';
 import { SeverityField } from './severity-field';
 import { useFindingActions } from './use-finding-actions';
-import type { FindingEditorData } from './use-finding-editor-data';
+import type { FindingEditorData } from '../../hooks/use-finding-editor-data';
 
 interface FindingFormProps extends FindingEditorData {
   findingId: string;

@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useServiceContext } from '../../hooks/use-service-context';
-import { measureAuditWorkbook } from '../../services/exports/export-audit-workbook';
-import { estimateReport } from '../../services/exports/export-report';
-import type { ReportEstimate } from '../../services/exports/plan-report';
+import { useServiceContext } from './use-service-context';
+import { measureAuditWorkbook } from '../services/exports/export-audit-workbook';
+import { estimateReport } from '../services/exports/export-report';
+import type { ReportEstimate } from '../services/exports/plan-report';
 
 export type ExportFormat = 'pdf' | 'excel';
 

@@ -1,8 +1,8 @@
-import type { AuditDetails } from '../../domain/audit-data';
-import type { Draft } from '../../domain/records/draft';
-import { useSnapshotQuery, type StorageQuery } from '../../hooks/use-storage-query';
-import { readAuditDetails } from '../../storage/audit-records';
-import { readDraft } from '../../storage/draft-records';
+import type { AuditDetails } from '../domain/audit-data';
+import type { Draft } from '../domain/records/draft';
+import { useSnapshotQuery, type StorageQuery } from './use-storage-query';
+import { readAuditDetails } from '../storage/audit-records';
+import { readDraft } from '../storage/draft-records';
 
 export interface FindingEditorData {
   details: AuditDetails;
