@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { maxPhotosPerOwner } from '../../domain/limits';
-import { useAction } from '../../hooks/use-action';
+import { useOpenSystemSettings } from '../../hooks/use-open-system-settings';
 import { Banner } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
 import type { IconName } from '../../ui/icons';
@@ -38,7 +38,7 @@ export function PhotoField({ initialAction, ...options }: PhotoFieldProps): Reac
   const styles = useStyles();
   const { colors } = useTheme();
   const openViewer = usePhotoViewer();
-  const { runAction } = useAction();
+  const openSettings = useOpenSystemSettings();
   const { pickPhotos, isPicking, processingCount, notice } = usePhotoPicking(options);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   // A common starting width keeps both tiles equal, whatever their labels.
@@ -56,14 +56,7 @@ export function PhotoField({ initialAction, ...options }: PhotoFieldProps): Reac
 
   const remedies = {
     openCamera: { label: 'Take it again', onPress: () => pickPhotos('camera') },
-    openSettings: {
-      label: 'Open settings',
-      onPress: () =>
-        void runAction(
-          ({ platform }) => platform.appShell.openSystemSettings(),
-          'Could not open settings',
-        ),
-    },
+    openSettings: { label: 'Open settings', onPress: openSettings },
   };
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAction } from '../../hooks/use-action';
+import { useOpenSystemSettings } from '../../hooks/use-open-system-settings';
 import {
   useBlockingPermission,
   useRequestReminderPermission,
@@ -11,14 +11,7 @@ import { Banner } from '../../ui/banner';
 export function RemindersOffBanner(): ReactElement | null {
   const permission = useBlockingPermission();
   const requestPermission = useRequestReminderPermission();
-  const { runAction } = useAction();
-
-  function openSettings(): void {
-    void runAction(
-      ({ platform }) => platform.appShell.openSystemSettings(),
-      'Could not open settings',
-    );
-  }
+  const openSettings = useOpenSystemSettings();
 
   if (permission === null) return null;
   return (

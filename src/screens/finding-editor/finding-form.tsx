@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 
-import { PhotoField, type PhotoFieldProps } from '../../components/photos/photo-field';
+import { FormPhotoField } from '../../components/photos/form-photo-field';
+import type { PhotoFieldProps } from '../../components/photos/photo-field';
 import { getNextFindingNumber } from '../../domain/edit-findings';
 import {
   findingFormSchema,
@@ -120,17 +120,11 @@ export function FindingForm(props: FindingFormProps): ReactElement {
           text="The app was closed before you saved. Check it, then save."
         />
       )}
-      <Controller
+      <FormPhotoField
         control={form.control}
         name="photos"
-        render={({ field }) => (
-          <PhotoField
-            photos={field.value}
-            onChange={field.onChange}
-            onAwaitingPhotoChange={draftForm.saveDraftNow}
-            initialAction={getInitialPhotoAction(props)}
-          />
-        )}
+        onAwaitingPhotoChange={draftForm.saveDraftNow}
+        initialAction={getInitialPhotoAction(props)}
       />
       <DescriptionField form={form} onSelectSeverity={selectSeverity} />
       <SeverityField form={form} severities={severities} onSelect={selectSeverity} />

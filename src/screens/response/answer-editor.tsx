@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { PhotoField } from '../../components/photos/photo-field';
+import { FormPhotoField } from '../../components/photos/form-photo-field';
 import { isOutdatedAnswer } from '../../domain/answer-state';
 import { outcomeLabels, type FindingHistory } from '../../domain/finding-history';
 import { maxTextLengths } from '../../domain/limits';
@@ -63,17 +63,11 @@ export function AnswerEditor({
         multiline
         maxLength={maxTextLengths.note}
       />
-      <Controller
+      <FormPhotoField
         control={form.control}
         name="photos"
-        render={({ field }) => (
-          <PhotoField
-            photos={field.value}
-            onChange={field.onChange}
-            onAwaitingPhotoChange={setAwaitingPhoto}
-            initialAction={isAwaitingPhoto ? 'recover' : undefined}
-          />
-        )}
+        onAwaitingPhotoChange={setAwaitingPhoto}
+        initialAction={isAwaitingPhoto ? 'recover' : undefined}
       />
     </>
   );

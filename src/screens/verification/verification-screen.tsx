@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { FindingRow } from '../../components/finding-row';
-import { PhotoField } from '../../components/photos/photo-field';
+import { FormPhotoField } from '../../components/photos/form-photo-field';
 import { usePhotoViewer } from '../../components/photos/use-photo-viewer';
 import { QueryScreen } from '../../components/query-screen';
 import { getFinding, type AuditDetails } from '../../domain/audit-data';
@@ -85,17 +84,11 @@ function VerificationForm({ details, findingId, draft }: VerificationFormProps):
         />
       </Group>
       <Field label="Photos of the fix">
-        <Controller
+        <FormPhotoField
           control={form.control}
           name="photos"
-          render={({ field }) => (
-            <PhotoField
-              photos={field.value}
-              onChange={field.onChange}
-              onAwaitingPhotoChange={saveDraftNow}
-              initialAction={draft?.isAwaitingPhoto ? 'recover' : undefined}
-            />
-          )}
+          onAwaitingPhotoChange={saveDraftNow}
+          initialAction={draft?.isAwaitingPhoto ? 'recover' : undefined}
         />
       </Field>
       <FormTextField
