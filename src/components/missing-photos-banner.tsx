@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { toInlineLabel, type FindingLabels } from '../domain/text';
+import { getFindingLabel, toInlineLabel, type FindingLabels } from '../domain/text';
 import { Banner } from '../ui/banner';
 
 interface MissingPhotosBannerProps {
@@ -14,7 +14,7 @@ export function MissingPhotosBanner({
   labels,
 }: MissingPhotosBannerProps): ReactElement | null {
   if (findingNumbers.length === 0) return null;
-  const label = findingNumbers.length === 1 ? labels.findingLabel : labels.findingLabelPlural;
+  const label = getFindingLabel(findingNumbers.length, labels);
   const findings = `${toInlineLabel(label)} ${findingNumbers.join(', ')}`;
   return (
     <Banner

@@ -25,12 +25,12 @@ export interface FindingLabels {
   findingLabelPlural: string;
 }
 
+export function getFindingLabel(count: number, labels: FindingLabels): string {
+  return count === 1 ? labels.findingLabel : labels.findingLabelPlural;
+}
+
 export function formatFindingCount(count: number, labels: FindingLabels): string {
-  return formatCount(
-    count,
-    toInlineLabel(labels.findingLabel),
-    toInlineLabel(labels.findingLabelPlural),
-  );
+  return `${count} ${toInlineLabel(getFindingLabel(count, labels))}`;
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -2,7 +2,7 @@ import { countFindings, countFindingsBySeverity } from '../../domain/audit-summa
 import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate, formatShortDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
-import { joinDetails, toInlineLabel, truncateLine } from '../../domain/text';
+import { getFindingLabel, joinDetails, toInlineLabel, truncateLine } from '../../domain/text';
 import { getExportedSeverity, getFindingRemarks, hasContent } from '../exported-finding';
 import { html, renderText, type Html } from './html';
 import type { ImageUris, Report } from './report';
@@ -66,7 +66,7 @@ function renderSeverityBar({ details }: Report): Html {
 function renderSummary(report: Report): Html {
   const { audit, profile } = report.details;
   const counts = countFindings(report.details, report.currentDate);
-  const findingLabel = counts.activeCount === 1 ? profile.findingLabel : profile.findingLabelPlural;
+  const findingLabel = getFindingLabel(counts.activeCount, profile);
   return html`<section>
     <div class="unbroken">
       ${renderHeading(profile.reportHeadings.summary)}

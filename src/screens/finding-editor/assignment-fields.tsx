@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { maxTextLengths } from '../../domain/limits';
-import { joinDetails } from '../../domain/text';
+import { joinDetails, truncateLine } from '../../domain/text';
 import { useRecentLocationValues } from '../../hooks/use-finding-suggestions';
 import { ChoiceTile } from '../../ui/choice-tile';
 import { ChipRow } from '../../ui/filter-chip';
@@ -53,12 +53,6 @@ export function AssignmentFields(props: AssignmentFieldsProps): ReactElement {
 
 const maxActionPreviewLength = 60;
 
-function truncateAction(requiredAction: string): string {
-  const characters = [...requiredAction];
-  if (characters.length <= maxActionPreviewLength) return requiredAction;
-  return `${characters.slice(0, maxActionPreviewLength).join('')}…`;
-}
-
 interface ToggleRowProps extends FindingFieldProps {
   isExpanded: boolean;
   onToggle: () => void;
@@ -70,7 +64,11 @@ function ToggleRow({ form, isExpanded, onToggle }: ToggleRowProps): ReactElement
     control: form.control,
     name: ['siteArea', 'assigneeName', 'requiredAction'],
   });
-  const summary = joinDetails([siteArea, assigneeName, truncateAction(requiredAction)]);
+  const summary = joinDetails([
+    siteArea,
+    assigneeName,
+    truncateLine(requiredAction, maxActionPreviewLength),
+  ]);
   return (
     <ListRow
       title="Area, required action, assignee"
