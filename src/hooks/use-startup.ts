@@ -17,7 +17,7 @@ export type StartupState =
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; launch: Launch };
 
-async function startLaunch(platform: Platform): Promise<Launch> {
+async function createLaunch(platform: Platform): Promise<Launch> {
   const context = await createServiceContext(platform);
   const { storage } = context;
   try {
@@ -34,7 +34,7 @@ export function useStartup(platform: Platform): { state: StartupState; retry: ()
   const isLoading = state.status === 'loading';
   useEffect(() => {
     if (!isLoading) return;
-    startLaunch(platform).then(
+    createLaunch(platform).then(
       (launch) => setState({ status: 'ready', launch }),
       (error: unknown) => setState({ status: 'failed', error }),
     );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import type { FilePath } from '../../domain/file-path';
+import { getDisplayPath } from '../../domain/owned-photos';
 import type { PhotoContent } from '../../domain/records/photo';
 import { BottomBar } from '../../ui/bottom-bar';
 import { IconButton } from '../../ui/icon-button';
@@ -47,8 +48,8 @@ export function PhotoViewer({
   const currentPhoto = photos[index];
   if (!currentPhoto) return null;
 
-  function getShownPath({ filePath, annotatedPath }: PhotoContent): FilePath {
-    return version === 'annotated' ? (annotatedPath ?? filePath) : filePath;
+  function getShownPath(photo: PhotoContent): FilePath {
+    return version === 'annotated' ? getDisplayPath(photo) : photo.filePath;
   }
 
   function showPhoto(nextIndex: number): void {

@@ -54,7 +54,7 @@ export function PhotoField({ initialAction, ...options }: PhotoFieldProps): Reac
     runInitialAction();
   }, []);
 
-  const remedies = {
+  const actionsByRemedy = {
     openCamera: { label: 'Take it again', onPress: () => pickPhotos('camera') },
     openSettings: { label: 'Open settings', onPress: openSettings },
   };
@@ -112,7 +112,7 @@ export function PhotoField({ initialAction, ...options }: PhotoFieldProps): Reac
           tone="warning"
           title={notice.title}
           text={notice.text}
-          action={notice.remedy && remedies[notice.remedy]}
+          action={notice.remedy && actionsByRemedy[notice.remedy]}
         />
       )}
     </Stack>

@@ -52,9 +52,9 @@ export function SegmentedAuditList({ counts, onImport }: SegmentedAuditListProps
   // Shows an audit that was just created or imported, which the segment or a filter could hide.
   if (counts !== previousCounts) {
     setPreviousCounts(counts);
-    const grownOrigin = origins.find((name) => counts[name] > previousCounts[name]);
-    if (grownOrigin) {
-      setOrigin(grownOrigin);
+    const originWithNewAudit = origins.find((name) => counts[name] > previousCounts[name]);
+    if (originWithNewAudit) {
+      setOrigin(originWithNewAudit);
       clearFilters();
     }
   }

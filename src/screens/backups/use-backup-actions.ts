@@ -23,7 +23,7 @@ type BackupAction = (backup: Backup) => Promise<unknown>;
 export function useBackupActions(): BackupActions {
   const { runAction } = useAction();
   const runWithProgress = useProgressDialog();
-  const restore = useRestore();
+  const startRestore = useRestore();
   const { chooseOption, confirm, showMessage } = useDialogs();
   const { showToast } = useToast();
 
@@ -68,7 +68,7 @@ export function useBackupActions(): BackupActions {
 
   async function openBackupMenu(backup: Backup): Promise<void> {
     const options: Option<BackupAction>[] = [
-      { value: restore, label: 'Restore', icon: 'archive-restore' },
+      { value: startRestore, label: 'Restore', icon: 'archive-restore' },
       { value: saveCopy, label: 'Save a copy', icon: 'share' },
       { value: confirmDeletion, label: 'Delete', icon: 'trash', isDestructive: true },
     ];
@@ -76,5 +76,5 @@ export function useBackupActions(): BackupActions {
     await action?.(backup);
   }
 
-  return { backUpNow, saveCopy, restoreFromFile: () => restore(), openBackupMenu };
+  return { backUpNow, saveCopy, restoreFromFile: () => startRestore(), openBackupMenu };
 }

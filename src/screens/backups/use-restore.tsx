@@ -20,7 +20,7 @@ export function useRestore(): (storedBackup?: BackupSource) => Promise<boolean> 
 
   return (storedBackup) =>
     runAction(async (context) => {
-      // Asking first spares the user picking the file again after the prompt.
+      // runAction repeats this function after the PIN prompt, so the check precedes the picker.
       await assertPinEntered(context, 'restoreBackup');
       const source = storedBackup ?? (await context.platform.documentPicker.pickFile());
       if (!source) return;

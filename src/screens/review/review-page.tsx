@@ -85,10 +85,10 @@ export function ReviewPage({
     onShowFinding(findNextFindingId(histories, finding.id, isAwaitingReview) ?? finding.id);
   }
 
-  const advance = useEffectEvent(showNextFinding);
+  const advanceToNextFinding = useEffectEvent(showNextFinding);
   useEffect(() => {
     if (!isAdvancing) return;
-    const timeout = setTimeout(() => advance(), advanceDelayMs);
+    const timeout = setTimeout(() => advanceToNextFinding(), advanceDelayMs);
     return () => clearTimeout(timeout);
   }, [isAdvancing]);
 
