@@ -3,6 +3,7 @@ import type { AuditDetails } from '../../domain/audit-data';
 import { toLocalDate, type CalendarDate, type Timestamp } from '../../domain/calendar-date';
 import type { FilePath } from '../../domain/file-path';
 import {
+  getEntryId,
   getFindingHistories,
   getHistoryEntries,
   type HistoryEntry,
