@@ -111,8 +111,8 @@ describe('the first round', () => {
 });
 
 describe('a further round', () => {
-  it('asks for a new answer to the flagged finding only', async () => {
-    const { auditor, auditee, auditId, firstId } = await startReviewedExchange();
+  it('reports the decisions in the import summary', async () => {
+    const { auditor, auditee, auditId } = await startReviewedExchange();
 
     const summary = await sendRequest(auditor, auditee, auditId);
 
@@ -122,10 +122,25 @@ describe('a further round', () => {
       flaggedCount: 1,
       approvedCount: 1,
     });
+  });
+
+  it('asks for a new answer to the flagged finding only', async () => {
+    const { auditor, auditee, auditId } = await startReviewedExchange();
+
+    await sendRequest(auditor, auditee, auditId);
+
     const received = await getAuditDetails(auditee.context, auditId);
     expect(received.audit.status).toBe('in_review');
-    expect(getFinding(received, firstId).reviewNote).toBe('Bolt it down');
     expect(countAnswers(received)).toMatchObject({ requiredCount: 1, unansweredCount: 1 });
+  });
+
+  it('gives the auditee the review note', async () => {
+    const { auditor, auditee, auditId, firstId } = await startReviewedExchange();
+
+    await sendRequest(auditor, auditee, auditId);
+
+    const received = await getAuditDetails(auditee.context, auditId);
+    expect(getFinding(received, firstId).reviewNote).toBe('Bolt it down');
   });
 
   it('keeps the responses and signatures of both rounds', async () => {
