@@ -20,6 +20,8 @@ export interface Storage {
 const databaseDirectoryPath: FilePath = 'documents/database';
 export const databasePath: FilePath = `${databaseDirectoryPath}/audits.sqlite`;
 
+const maxPageCacheKiB = 16_000;
+
 function createStorage(database: Database): Storage {
   const queue = new Mutex();
   const listeners = new Set<CommitListener>();
@@ -46,6 +48,8 @@ export async function openStorage(
     await database.executeScript(
       'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;',
     );
+    // The default page cache of 2 MB is smaller than the indexes that Insights and restore use.
+    await database.executeScript(`PRAGMA cache_size = -${maxPageCacheKiB}`);
     await migrateDatabase(database);
   } catch (error) {
     await database.close();
