@@ -1,5 +1,4 @@
 import { closeAudit } from '../../../src/services/audits/close-audit';
-import { createFollowUp } from '../../../src/services/audits/create-follow-up';
 import { deleteAudit } from '../../../src/services/audits/delete-audit';
 import { lockAudit } from '../../../src/services/pin/lock-audit';
 import { PinRequiredError } from '../../../src/services/pin/pin-guard';

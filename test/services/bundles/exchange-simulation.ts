@@ -27,30 +27,30 @@ export type Deliver = (
   auditId: string,
 ) => Promise<unknown>;
 
-const stepWeights = {
-  addFinding: 1,
-  editFinding: 2,
-  withdrawFinding: 1,
-  approve: 1,
-  flag: 3,
-  closeOrReopen: 1,
-  sendRequest: 5,
-  deliverRequest: 4,
-  answer: 2,
-  sendResponse: 5,
-  deliverResponse: 4,
-  rollBackAuditor: 1,
-  rollBackAuditee: 1,
-};
+const weightedSteps = [
+  { name: 'addFinding', weight: 1 },
+  { name: 'editFinding', weight: 2 },
+  { name: 'withdrawFinding', weight: 1 },
+  { name: 'approve', weight: 1 },
+  { name: 'flag', weight: 3 },
+  { name: 'closeOrReopen', weight: 1 },
+  { name: 'sendRequest', weight: 5 },
+  { name: 'deliverRequest', weight: 4 },
+  { name: 'answer', weight: 2 },
+  { name: 'sendResponse', weight: 5 },
+  { name: 'deliverResponse', weight: 4 },
+  { name: 'rollBackAuditor', weight: 1 },
+  { name: 'rollBackAuditee', weight: 1 },
+] as const;
 
-type StepName = keyof typeof stepWeights;
+type StepName = (typeof weightedSteps)[number]['name'];
 
 /** `index` selects the finding, the file, the auditee or the restore point. */
 export const stepsArbitrary = fc.array(
   fc.record({
     name: fc.oneof(
-      ...Object.entries(stepWeights).map(([name, weight]) => ({
-        arbitrary: fc.constant(name as StepName),
+      ...weightedSteps.map(({ name, weight }) => ({
+        arbitrary: fc.constant(name),
         weight,
       })),
     ),
