@@ -14,6 +14,8 @@ function getField(page: Page, name: string) {
 }
 
 async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
+  // Chromium throttles the animation frames of a background tab, which delays each click.
+  await page.bringToFront();
   for (const name of names) await getButton(page, name).click();
 }
 
@@ -45,6 +47,7 @@ async function signAudit(page: Page, buttonName: string) {
 async function deliverBundle(sender: Page, recipient: Page) {
   await expect(sender.getByText('Small enough to email')).toBeVisible();
   const bundlePath = await downloadFile(getButton(sender, 'Share file'));
+  await recipient.bringToFront();
   await chooseFiles(getButton(recipient, 'Import bundle'), bundlePath);
   await pressButtons(recipient, 'Open audit');
 }
