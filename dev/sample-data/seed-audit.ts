@@ -46,7 +46,7 @@ export async function seedContact(
 }
 
 /** The due date follows the severity, counted from `auditDate`. Returns the finding's id. */
-export async function seedFinding(
+async function seedFinding(
   context: ServiceContext,
   audit: { auditId: string; auditDate: CalendarDate },
   sample: SampleFinding,

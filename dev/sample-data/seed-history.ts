@@ -5,7 +5,7 @@ import type { ScenarioEnvironment } from '../scenario-runner/environment';
 import { sampleFindings, type SampleFinding } from './sample-findings';
 import { seedAudit, seedContact, seedLocation, type SeededAudit } from './seed-audit';
 
-export interface Site {
+interface Site {
   locationId: string;
   contactId: string;
 }
@@ -94,7 +94,7 @@ export async function seedSites({ context }: ScenarioEnvironment): Promise<Sampl
   };
 }
 
-export function getSampleFindings(sampleIndexes: readonly number[]): SampleFinding[] {
+function getSampleFindings(sampleIndexes: readonly number[]): SampleFinding[] {
   return sampleIndexes.flatMap((index) => sampleFindings[index] ?? []);
 }
 

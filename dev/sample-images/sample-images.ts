@@ -2,7 +2,7 @@ import type { ExternalFile } from '../../src/platform/file-system';
 import { createExternalFile, fetchBlob } from '../stand-ins/blobs';
 import { decodeSvg, encodeImage } from '../stand-ins/canvas';
 
-export const hazardIds = [
+const hazardIds = [
   'conveyor',
   'walkway',
   'ladder',

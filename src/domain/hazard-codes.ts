@@ -1,6 +1,6 @@
 import { containsSearchTerms } from './search-terms';
 
-export interface HazardCode {
+interface HazardCode {
   code: string;
   /** Empty for a code that is not in the reference list. */
   title: string;

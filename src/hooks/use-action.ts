@@ -9,7 +9,7 @@ import { useRevokeStalePinScopes } from './use-pin-expiry';
 import { usePinPrompt } from './use-pin-prompt';
 import { useServiceContext } from './use-service-context';
 
-export type Operation = (context: ServiceContext) => Promise<unknown>;
+type Operation = (context: ServiceContext) => Promise<unknown>;
 
 export interface Action {
   /**

@@ -6,7 +6,7 @@ import type { Platform } from '../platform/platform';
 import { migrateDatabase, readSchemaVersion } from './migrate-database';
 import type { TableName } from './tables';
 
-export type CommitListener = (changedTableNames: readonly TableName[]) => void;
+type CommitListener = (changedTableNames: readonly TableName[]) => void;
 
 export interface Storage {
   /** Runs `operation` after every earlier one. Nested calls deadlock. */

@@ -7,7 +7,7 @@ import { useTheme } from './theme';
 import { getRoleColor, radii, sizes, spacing, type ColorRole, type Theme } from './tokens';
 import { Touchable } from './touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'warning' | 'danger' | 'plain';
+type ButtonVariant = 'filled' | 'tonal' | 'warning' | 'danger' | 'plain';
 
 export interface ButtonProps {
   label: string;

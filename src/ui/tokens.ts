@@ -1,7 +1,7 @@
 export type ColorScheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'info' | 'warning' | 'danger' | 'success';
 
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
 }

@@ -53,8 +53,8 @@ export type FindingContent = Pick<
 >;
 
 export type BundleFinding = BundleFindingState & FindingContent & { photoIds: string[] };
-export type BundleReview = Omit<Review, 'auditId'>;
-export type BundleResponse = Omit<FindingResponse, 'auditId' | 'sentAt'> & { sentAt: Timestamp };
+type BundleReview = Omit<Review, 'auditId'>;
+type BundleResponse = Omit<FindingResponse, 'auditId' | 'sentAt'> & { sentAt: Timestamp };
 export type BundleSignature<Image> = Omit<Signature, 'auditId' | 'imagePath'> & { image: Image };
 export type BundlePhoto<Image> = { order: number; image: Image } & Pick<
   Photo,

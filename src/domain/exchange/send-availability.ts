@@ -21,7 +21,7 @@ const blockerTexts = {
 } as const;
 
 /** `needsAuditeeSignature` is reported only when a signature is all that is missing. */
-export type SendBlockerCode = keyof typeof blockerTexts;
+type SendBlockerCode = keyof typeof blockerTexts;
 
 export interface SendBlocker {
   code: SendBlockerCode;

@@ -2,7 +2,7 @@ import { getUtf8ByteCount } from '../../domain/byte-size';
 import type { OutgoingBundle, OutgoingImage } from '../../domain/exchange/bundle';
 import { bundleFormatVersion } from './bundle-format';
 
-export interface EncodedImage {
+interface EncodedImage {
   base64: string;
   width?: number;
   height?: number;

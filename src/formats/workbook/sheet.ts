@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../domain/calendar-date';
 /** Text, an integer, a calendar date, or null for a blank cell. */
 export type Cell = string | number | { date: CalendarDate } | null;
 
-export interface SheetColumn {
+interface SheetColumn {
   header: string;
   /** In characters. */
   width: number;

@@ -28,7 +28,7 @@ interface MeasuredImage extends SourceImage {
   sizeBytes: number;
 }
 
-export interface EmbeddedImage extends ImageSize {
+interface EmbeddedImage extends ImageSize {
   /** A JPEG. */
   base64: string;
   sizeBytes: number;
