@@ -7,7 +7,7 @@ import { getSeverityLevel } from '../domain/finding-state';
 import { sumCounts, type Frequency } from '../domain/frequency-table';
 import { groupRecords } from '../domain/record-list';
 import { severityLevelSchema, type SeverityLevel } from '../domain/records/severity';
-import { createFilterSql, senderLocationNameSql } from './finding-filter-sql';
+import { createFilterSql, locationNameSql } from './finding-filter-sql';
 import { readSeverities } from './settings-records';
 import { selectAll } from './sql';
 import type { Storage } from './storage';
@@ -85,7 +85,7 @@ export async function readLocationCounts(
     selectAll(
       database,
       z.object({ locationId: z.string().nullable(), name: z.string(), count: z.int() }),
-      `SELECT audits.locationId, coalesce(locations.name, ${senderLocationNameSql}) AS name,
+      `SELECT audits.locationId, ${locationNameSql} AS name,
         sum(findingCount) AS count
       FROM (SELECT audits.id, count(*) AS findingCount ${sql} GROUP BY audits.id) AS auditCounts
       JOIN audits ON audits.id = auditCounts.id

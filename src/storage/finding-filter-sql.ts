@@ -10,7 +10,10 @@ export interface SqlFragment {
 
 /** The local calendar date on which a closed finding was approved. */
 export const closedDateSql = "date(findings.reviewedAt, 'localtime')";
-export const senderLocationNameSql = "json_extract(audits.senderProfile, '$.location.name')";
+const senderLocationNameSql = "json_extract(audits.senderProfile, '$.location.name')";
+
+/** Requires `locations` to be joined to `audits` with LEFT JOIN. */
+export const locationNameSql = `coalesce(locations.name, ${senderLocationNameSql})`;
 
 export function createOnTimeSql(closedDate: string, dueDate: string): string {
   return `(${dueDate} IS NULL OR ${closedDate} <= ${dueDate})`;

@@ -6,7 +6,7 @@ import { getSeverityLevel } from '../domain/finding-state';
 import { auditSchema } from '../domain/records/audit';
 import { imagePathSchema } from '../domain/records/fields';
 import type { Database } from '../platform/database';
-import { createFilterSql, senderLocationNameSql } from './finding-filter-sql';
+import { createFilterSql, locationNameSql } from './finding-filter-sql';
 import { decodeRow } from './row-codec';
 import { selectSeverities } from './settings-records';
 import { selectAll, selectCount, type Page } from './sql';
@@ -51,7 +51,7 @@ async function selectItems(
   const severities = await selectSeverities(database);
   const rows = await database.query(
     `SELECT findings.*, audits.origin, audits.title, audits.auditDate,
-      coalesce(locations.name, ${senderLocationNameSql}) AS locationName,
+      ${locationNameSql} AS locationName,
       (SELECT thumbnailPath FROM photos WHERE ownerId = findings.id ORDER BY sortOrder LIMIT 1)
         AS thumbnailPath,
       (SELECT count(*) FROM photos WHERE ownerId = findings.id) AS photoCount
