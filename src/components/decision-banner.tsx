@@ -13,11 +13,15 @@ export function DecisionBanner({ history }: { history: FindingHistory }): ReactE
   // On the auditee's device, a state can arrive without the review that caused it.
   if (review?.decision !== history.finding.reviewState) return null;
   const isFlagged = review.decision === 'flagged';
+  const hasNewerAnswer =
+    isFlagged &&
+    history.sentResponses.some(({ answeredReviewId }) => answeredReviewId === review.id);
+  const label = hasNewerAnswer ? 'More work was requested' : getReviewLabel(review);
   return (
     <Banner
       tone={isFlagged ? 'warning' : 'success'}
       icon={isFlagged ? 'flag' : 'circle-check'}
-      title={`${getReviewLabel(review)} on ${formatShortDate(toLocalDate(review.reviewedAt), currentDate)}`}
+      title={`${label} on ${formatShortDate(toLocalDate(review.reviewedAt), currentDate)}`}
       text={review.note}
     />
   );

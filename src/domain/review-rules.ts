@@ -22,12 +22,8 @@ export interface ReviewInput {
   isVerifiedOnSite?: boolean;
 }
 
-const noteSchema = reviewSchema.shape.note;
-
-export const reviewFormSchema = z.object({ note: noteSchema });
-
-export const verificationFormSchema = z.object({
-  note: noteSchema,
+export const reviewFormSchema = z.object({
+  note: reviewSchema.shape.note,
   photos: z.array(photoContentSchema),
 });
 

@@ -29,6 +29,18 @@ it('asks before a typed review note is dropped for another finding', async () =>
   expect(await app.findByDisplayValue('Bolts missing')).toBeVisible();
 });
 
+it('keeps a photo with a flag', async () => {
+  const app = await renderAudit();
+  await app.press('Review 2 responses');
+  await app.type('Review note', 'Bolts missing');
+  await app.press('Camera');
+  await app.findByLabelText('Photo 1 of 1');
+
+  await app.press('Flag');
+
+  expect(await app.findByRole('button', { name: 'View review photo 1' })).toBeVisible();
+});
+
 it('approves a finding without a response when it is verified on site', async () => {
   const app = await renderAudit(startExchange);
   await app.press(/^1\. Guard missing/);

@@ -5,6 +5,7 @@ import { DecisionBanner } from '../../components/decision-banner';
 import { awaitingReviewChip, FindingFacts } from '../../components/finding-facts';
 import { FindingHistoryList } from '../../components/finding-history-list';
 import { FindingPager } from '../../components/finding-pager';
+import { FormPhotoField } from '../../components/photos/form-photo-field';
 import type { AuditDetails } from '../../domain/audit-data';
 import { canClose } from '../../domain/audit-status';
 import {
@@ -61,10 +62,10 @@ export function ReviewPage({
   const { audit, profile } = details;
   const { finding } = history;
   const findingName = `${profile.findingLabel} ${finding.findingNumber}`;
-  const { form, submitForm, confirmLeaving } = useDraftForm({
+  const { form, saveDraftNow, submitForm, confirmLeaving } = useDraftForm({
     target: { kind: 'review', recordId: finding.id, auditId: audit.id },
     schema: reviewFormSchema,
-    initialValues: { note: '' },
+    initialValues: { note: '', photos: [] },
     draft,
   });
   const [isAdvancing, setIsAdvancing] = useState(false);
@@ -93,13 +94,13 @@ export function ReviewPage({
   }, [isAdvancing]);
 
   async function saveDecision(decision: 'approved' | 'flagged'): Promise<void> {
-    const isSaved = await submitForm(async ({ note }) => {
+    const isSaved = await submitForm(async ({ note, photos }) => {
       if (decision === 'flagged' && note === '') {
         form.setError('note', { message: missingFlagNoteMessage }, { shouldFocus: true });
         return false;
       }
       return runAction((context) =>
-        reviewFinding(context, audit.id, { findingId: finding.id, decision, note }),
+        reviewFinding(context, audit.id, { findingId: finding.id, decision, note, photos }),
       );
     });
     if (!isSaved) return;
@@ -185,15 +186,23 @@ export function ReviewPage({
       <ReviewComparison details={details} history={history} />
       <DecisionBanner history={history} />
       {reviewBlocker === null && (
-        <FormTextField
-          control={form.control}
-          name="note"
-          label="Review note"
-          placeholder="Add a note for the site team"
-          multiline
-          editable={!isAdvancing}
-          maxLength={maxTextLengths.note}
-        />
+        <>
+          <FormTextField
+            control={form.control}
+            name="note"
+            label="Review note"
+            placeholder="Add a note for the site team"
+            multiline
+            editable={!isAdvancing}
+            maxLength={maxTextLengths.note}
+          />
+          <FormPhotoField
+            control={form.control}
+            name="photos"
+            onAwaitingPhotoChange={saveDraftNow}
+            initialAction={draft?.isAwaitingPhoto ? 'recover' : undefined}
+          />
+        </>
       )}
       {historyEntries.length > 1 && (
         <FindingHistoryList details={details} entries={historyEntries} />

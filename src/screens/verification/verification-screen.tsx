@@ -10,7 +10,7 @@ import { getSeverityLevel } from '../../domain/finding-state';
 import { maxTextLengths } from '../../domain/limits';
 import { getOwnedPhotos } from '../../domain/owned-photos';
 import type { Draft } from '../../domain/records/draft';
-import { verificationFormSchema } from '../../domain/review-rules';
+import { reviewFormSchema } from '../../domain/review-rules';
 import { useAction } from '../../hooks/use-action';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFindingDetails } from '../../hooks/use-finding-details';
@@ -41,7 +41,7 @@ function VerificationForm({ details, findingId, draft }: VerificationFormProps):
   const findingPhotos = getOwnedPhotos(details, findingId);
   const { form, saveDraftNow, submitForm } = useDraftForm({
     target: { kind: 'verification', recordId: findingId, auditId },
-    schema: verificationFormSchema,
+    schema: reviewFormSchema,
     initialValues: { note: '', photos: [] },
     draft,
   });
