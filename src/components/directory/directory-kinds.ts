@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { z } from 'zod';
 
-import { contactSchema } from '../../domain/records/contact';
+import { contactFormSchema } from '../../domain/records/contact';
 import { locationSchema } from '../../domain/records/location';
 import { saveContact } from '../../services/directory/save-contact';
 import { saveLocation } from '../../services/directory/save-location';
@@ -48,7 +48,7 @@ export const contactKind: DirectoryKind<'contacts'> = {
   icon: 'user',
   illustration: 'contact',
   emptyText: 'Add the people who answer for each site, and call or email them with one tap.',
-  schema: contactSchema,
+  schema: contactFormSchema,
   Fields: ContactFields,
   createRecord: (id, name) => ({ id, name, role: '', phone: '', email: '' }),
   saveRecord: saveContact,

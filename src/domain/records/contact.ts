@@ -8,7 +8,12 @@ export const contactSchema = z.object({
   name: createRequiredTextSchema(maxTextLengths.name, 'Enter a name.'),
   role: createTextSchema(maxTextLengths.name),
   phone: createTextSchema(maxTextLengths.name),
-  email: createTextSchema(maxTextLengths.email).regex(
+  email: createTextSchema(maxTextLengths.email),
+});
+
+/** Stricter than `contactSchema`, which must accept every stored or received contact. */
+export const contactFormSchema = contactSchema.extend({
+  email: contactSchema.shape.email.regex(
     /^$|^[^\s@]+@[^\s@]+\.[^\s@]+$/,
     'Enter an address such as name@example.com.',
   ),
