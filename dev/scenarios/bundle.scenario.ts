@@ -77,8 +77,8 @@ export const scenarios: Scenario[] = [
   createImportScenario('invalid', 'not a valid audit bundle', () =>
     createExternalFile(new Blob(['Meeting notes'])),
   ),
-  createImportScenario('zip-archive', 'a different kind of file', () =>
-    createExternalFile(new Blob(['PK\x03\x04'])),
+  createImportScenario('backup-file', 'This is a backup file', () =>
+    createExternalFile(new Blob(['PK\x03\x04'.padEnd(30, '\0'), 'manifest.json'])),
   ),
   createImportScenario('no-matching-audit', 'No matching audit', async (environment) =>
     createResponse(environment, await environment.createDevice()),

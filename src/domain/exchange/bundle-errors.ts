@@ -5,7 +5,7 @@ export type BundleErrorReason =
   | 'truncated'
   | 'overLimit'
   | 'newerVersion'
-  | 'zipArchive'
+  | 'backupFile'
   | 'noMatchingAudit'
   | 'ownRequest';
 
@@ -16,7 +16,7 @@ const titles: Record<BundleErrorReason, string> = {
   truncated: invalidTitle,
   overLimit: 'This bundle is too large',
   newerVersion: 'This bundle needs a newer app',
-  zipArchive: 'This is a different kind of file',
+  backupFile: 'This is a backup file',
   noMatchingAudit: 'No matching audit',
   ownRequest: 'You created this audit',
 };

@@ -9,6 +9,7 @@ import {
 } from '../../domain/exchange/bundle-errors';
 import { maxChildRecordsPerAudit, maxFindingsPerAudit } from '../../domain/limits';
 import { indexById } from '../../domain/record-list';
+import { manifestEntryName } from '../backup/backup-manifest';
 import { bundleFormatVersion, maxBundleByteCount, maxTextByteCount } from './bundle-format';
 import {
   bundlePhotoSchema,
@@ -50,14 +51,26 @@ interface CollectedRecords<Image> {
   photos: BundlePhoto<Image>[];
 }
 
+/** The offset of the entry's name in a zip archive's first local file header. */
+const zipEntryNameOffset = 30;
+
+function createZipArchiveError(firstChunk: Uint8Array): BundleError {
+  const nameBytes = firstChunk.subarray(
+    zipEntryNameOffset,
+    zipEntryNameOffset + manifestEntryName.length,
+  );
+  return String.fromCharCode(...nameBytes) === manifestEntryName
+    ? new BundleError('backupFile', 'To restore it, open Backups in Settings.')
+    : new BundleError(
+        'invalid',
+        'It is a spreadsheet or a zip file. Choose the file whose name ends in .auditbundle.',
+      );
+}
+
 function assertTextFile(firstChunk: Uint8Array): void {
   const start = String.fromCharCode(...firstChunk.subarray(0, 4));
   if (start === 'PK\x03\x04') {
-    throw new BundleError(
-      'zipArchive',
-      'It looks like a backup, a spreadsheet or another zip file. Choose a file whose name ends in ' +
-        '.auditbundle. To restore a backup, open Backups in Settings.',
-    );
+    throw createZipArchiveError(firstChunk);
   }
   if (['\xff\xfe', '\xfe\xff', '{\0', '\0{'].includes(start.slice(0, 2))) {
     throw createInvalidBundleError('It was saved as UTF-16 text instead of UTF-8.');
