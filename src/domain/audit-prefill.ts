@@ -7,6 +7,10 @@ export function suggestAuditTitle(locationName: string): string {
   return `${locationName} safety audit`;
 }
 
+export function suggestFollowUpTitle(locationName: string): string {
+  return `${locationName} follow-up audit`;
+}
+
 /** Replaces the values that are empty or still the previous location's suggestions. */
 export function applyLocationPrefill(
   values: LocationPrefill,

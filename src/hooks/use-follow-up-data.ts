@@ -1,4 +1,5 @@
 import type { AuditDetails } from '../domain/audit-data';
+import { suggestFollowUpTitle } from '../domain/audit-prefill';
 import { isOpen } from '../domain/finding-state';
 import { auditInputSchema, type AuditInput } from '../domain/records/audit';
 import type { Finding } from '../domain/records/finding';
@@ -28,7 +29,8 @@ export function useFollowUpData(previousAuditId: string): StorageQuery<FollowUpD
     if (!previous) return null;
     const { locationId } = auditInputSchema.parse(previous.audit);
     const ids = { id: crypto.createUuid(), locationId };
-    const input = await readNewAuditInput(storage, ids, currentDate);
+    const title = suggestFollowUpTitle(previous.profile.location.name);
+    const input = { ...(await readNewAuditInput(storage, ids, currentDate)), title };
     const repeatedIds = new Set(await readRepeatedFindingIds(storage, previousAuditId));
     const openFindings = previous.findings.filter(isOpen);
     const findings = openFindings.filter(({ id }) => !repeatedIds.has(id));

@@ -45,7 +45,9 @@ describe('two taps in one frame', () => {
 
     await tapTwice(app, 'Start audit');
 
-    await app.findByRole('heading', { name: /North Quay Yard safety audit|Crushing plant/ });
+    await app.findByRole('heading', {
+      name: /North Quay Yard (safety|follow-up) audit|Crushing plant/,
+    });
     expect(await countRowsAfterRestart(app, 'audits')).toBe(2);
   });
 

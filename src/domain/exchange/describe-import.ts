@@ -29,6 +29,7 @@ function describeRequest(
       describeCount(summary.editedFindingCount, 'changed'),
       describeCount(summary.approvedCount, 'approved'),
       describeCount(summary.withdrawnCount, 'withdrawn'),
+      describeCount(summary.supersededCount, 'moved to a follow-up audit'),
       describeCount(summary.flaggedCount, 'flagged for more work'),
       !isClosed &&
         summary.unansweredCount !== summary.flaggedCount &&

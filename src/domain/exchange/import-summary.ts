@@ -13,12 +13,13 @@ export interface RequestChanges {
   /** A later request had already been imported, so this one could only fill gaps. */
   isOutdated: boolean;
   isReopened: boolean;
-  /** The next five counts are of findings that this import changed. */
+  /** The next six counts are of findings that this import changed. */
   newFindingCount: number;
   editedFindingCount: number;
   flaggedCount: number;
   approvedCount: number;
   withdrawnCount: number;
+  supersededCount: number;
   /** The next two counts are of the audit as it is now. */
   unansweredCount: number;
   notReceivedCount: number;
@@ -81,6 +82,7 @@ function summarizeRequest(
     flaggedCount: changedStates.filter((state) => state === 'flagged').length,
     approvedCount: changedStates.filter((state) => state === 'approved').length,
     withdrawnCount: changedStates.filter((state) => state === 'withdrawn').length,
+    supersededCount: changedStates.filter((state) => state === 'superseded').length,
     unansweredCount,
     notReceivedCount,
   };

@@ -32,13 +32,19 @@ function renderNote(title: string, caption: string, text: string): Html {
   </div>`;
 }
 
-function renderEntry(entry: HistoryEntry, { photos }: ReportFinding, report: Report): Html {
+function renderEntry(
+  entry: HistoryEntry,
+  { finding, photos }: ReportFinding,
+  report: Report,
+): Html {
   const summary = summarizeEntry(entry, report.details);
   const { type, result, authorName, occurredAt, roundNumber, note } = summary;
   const photoNumbers = photos
     .filter(({ ownerId }) => ownerId === getEntryId(entry))
     .map(({ photoNumber }) => photoNumber);
   const caption = joinDetails([
+    // A page break can separate an entry from its finding's heading.
+    `${report.details.profile.findingLabel} ${finding.findingNumber}`,
     roundNumber > 0 && `Round ${roundNumber}`,
     authorName,
     formatDay(occurredAt),

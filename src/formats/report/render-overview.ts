@@ -2,7 +2,13 @@ import { countFindings, countFindingsBySeverity } from '../../domain/audit-summa
 import { getDisplayDescription, isOverdue } from '../../domain/finding-state';
 import { formatDate, formatShortDate } from '../../domain/format-date';
 import type { Finding } from '../../domain/records/finding';
-import { getFindingLabel, joinDetails, toInlineLabel, truncateLine } from '../../domain/text';
+import {
+  formatFindingCount,
+  getFindingLabel,
+  joinDetails,
+  toInlineLabel,
+  truncateLine,
+} from '../../domain/text';
 import { getExportedSeverity, getFindingRemarks, hasContent } from '../exported-finding';
 import { html, renderText, type Html } from './html';
 import type { ImageUris, Report } from './report';
@@ -64,9 +70,11 @@ function renderSeverityBar({ details }: Report): Html {
 }
 
 function renderSummary(report: Report): Html {
-  const { audit, profile } = report.details;
+  const { audit, findings, profile } = report.details;
   const counts = countFindings(report.details, report.currentDate);
   const findingLabel = getFindingLabel(counts.activeCount, profile);
+  const uncountedCount = findings.length - counts.activeCount;
+  const uncountedText = `The totals leave out ${formatFindingCount(uncountedCount, profile)} withdrawn or superseded.`;
   return html`<section>
     <div class="unbroken">
       ${renderHeading(profile.reportHeadings.summary)}
@@ -78,6 +86,7 @@ function renderSummary(report: Report): Html {
         ${renderSeverityBar(report)}
       </div>
     </div>
+    ${uncountedCount > 0 && renderText(uncountedText, 'paragraph caption')}
     ${renderText(audit.summaryText, 'paragraph')}
   </section>`;
 }

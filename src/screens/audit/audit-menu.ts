@@ -29,7 +29,10 @@ export function getMenuOptions(
   const availableActions = [
     isDraft && actions.signOff,
     canSend('request') && (isNewlySigned(details) ? actions.sendRequest : actions.sendFlagged),
-    canSend('resend') && actions.resend,
+    audit.roundNumber > 0 && {
+      ...actions.resend,
+      disabledReason: getSendBlocker(details, 'resend')?.message,
+    },
     audit.roundNumber > 0 && actions.importResponse,
     isSigned && responses.length > 0 && actions.review,
     !isClosed &&
