@@ -1,4 +1,4 @@
-import { findElement, type NamePattern } from './find-element';
+import { findElement, getElementAtPoint, type NamePattern } from './find-element';
 import { sleep } from './waiting';
 
 /** Fractions of an element's width and height, from its top left corner. */
@@ -56,7 +56,7 @@ async function dispatchPointer(
 async function dragPointer(element: Element, points: readonly RelativePoint[]): Promise<void> {
   const [start, ...moves] = points.map((point) => getEventInit(element, point));
   if (start === undefined) throw new Error('points is empty');
-  const hitElement = document.elementFromPoint(start.clientX ?? 0, start.clientY ?? 0);
+  const hitElement = getElementAtPoint(start.clientX ?? 0, start.clientY ?? 0);
   const target = hitElement !== null && element.contains(hitElement) ? hitElement : element;
   await dispatchPointer(target, 'down', start);
   for (const move of moves) await dispatchPointer(target, 'move', move);

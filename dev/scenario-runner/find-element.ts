@@ -1,4 +1,4 @@
-import { sleep, waitForValue } from './waiting';
+import { sleep, touchShieldSelector, waitForValue } from './waiting';
 
 /** A string matches an equal name, else a name that starts with it, else one that contains it. */
 export type NamePattern = string | RegExp;
@@ -44,9 +44,17 @@ function filterByName(elements: HTMLElement[], pattern: NamePattern): HTMLElemen
   return matchLists.find((matches) => matches.length > 0) ?? [];
 }
 
+/** Ignores the touch shield, because a scenario's presses are never double taps. */
+export function getElementAtPoint(x: number, y: number): Element | null {
+  return (
+    document.elementsFromPoint(x, y).find((element) => !element.matches(touchShieldSelector)) ??
+    null
+  );
+}
+
 function isUncovered(element: HTMLElement): boolean {
   const { x, y, width, height } = element.getBoundingClientRect();
-  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  return element.contains(getElementAtPoint(x + width / 2, y + height / 2));
 }
 
 async function isStationary(element: HTMLElement): Promise<boolean> {

@@ -3,6 +3,9 @@ const timeoutMs = 60_000;
 const idlePollCount = 6;
 const idleTimeoutMs = 10_000;
 
+/** The transparent view with which the app absorbs the second tap of a double tap. */
+export const touchShieldSelector = '[data-testid="touch-shield"]';
+
 export function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
@@ -21,8 +24,9 @@ export async function waitForValue<Value>(
   throw new Error(`${getTimeoutMessage()} (timeout ${timeoutMs} ms)`);
 }
 
-function isLoadingOrAnimating(): boolean {
+function isPageBusy(): boolean {
   return (
+    document.querySelector(touchShieldSelector) !== null ||
     [...document.images].some((image) => !image.complete) ||
     document
       .getAnimations()
@@ -47,7 +51,7 @@ export async function waitForIdlePage(): Promise<void> {
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   while (unchangedPollCount < idlePollCount && performance.now() < deadlineMs) {
     await sleep(pollIntervalMs);
-    unchangedPollCount = isLoadingOrAnimating() ? 0 : unchangedPollCount + 1;
+    unchangedPollCount = isPageBusy() ? 0 : unchangedPollCount + 1;
   }
   observer.disconnect();
   await document.fonts.ready;
