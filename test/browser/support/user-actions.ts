@@ -1,5 +1,7 @@
 import { test, type FileChooser, type Locator } from '@playwright/test';
 
+const restBeforeLiftMs = 200;
+
 /** Drags one finger through `points`, which are fractions of the target's width and height. */
 export async function dragTouch(
   target: Locator,
@@ -16,6 +18,8 @@ export async function dragTouch(
       touchPoints: [{ x: bounds.x + x * bounds.width, y: bounds.y + y * bounds.height }],
     });
   }
+  // Lifting a moving finger starts a fling, and Chromium discards the tap that interrupts one.
+  await target.page().waitForTimeout(restBeforeLiftMs);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
