@@ -2,17 +2,8 @@ import type { ExternalFile } from '../../src/platform/file-system';
 import { createExternalFile, fetchBlob } from '../stand-ins/blobs';
 import { decodeSvg, encodeImage } from '../stand-ins/canvas';
 
-const hazardIds = [
-  'conveyor',
-  'walkway',
-  'ladder',
-  'scaffold',
-  'fire-exit',
-  'cable',
-  'drums',
-] as const;
-
-export type HazardId = (typeof hazardIds)[number];
+export type HazardId =
+  'conveyor' | 'walkway' | 'ladder' | 'scaffold' | 'fire-exit' | 'cable' | 'drums';
 export type SampleImageId =
   `${HazardId}-${'before' | 'after'}` | 'auditor-signature' | 'auditee-signature' | 'logo';
 
