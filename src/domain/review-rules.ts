@@ -31,8 +31,8 @@ export const missingFlagNoteMessage = 'Tell the site team what still needs to be
 
 /** Returns why the audit's findings cannot be reviewed, or null if they can. */
 export function getReviewBlocker(audit: Audit): string | null {
-  if (audit.status === 'closed') return 'This audit is closed. Reopen it to change a decision.';
-  return audit.auditorSignatureId === null ? 'Sign off the audit first.' : null;
+  if (audit.status === 'closed') return 'Reopen the audit to change a decision';
+  return audit.auditorSignatureId === null ? 'Sign off the audit first' : null;
 }
 
 /** Appends the review and copies its result to the finding, without changing the status. */

@@ -15,6 +15,7 @@ const iconPaths = {
   flag: 'M5 22V3h15l-3 6l3 6H5',
   repeat: 'M4 11V6h16l-4-4M20 13v5H4l4 4',
   pencil: 'M3 21l1-6L16 3l5 5L9 20z',
+  inbox: 'M3 13l3-8h12l3 8v6H3zM3 13h5l2 3h4l2-3h5',
   send: 'M22 2L15 22l-4-9l-9-4zL11 13',
   eye: 'M2 12q10-14 20 0q-10 14-20 0M9.5 12a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0-5 0',
 };
@@ -28,7 +29,7 @@ const statusStyles: Record<AuditStatus, ChipStyle> = {
   draft: { icon: 'pencil', tone: 'neutral' },
   signed: { icon: 'check', tone: 'info' },
   sent: { icon: 'send', tone: 'info' },
-  responded: { icon: 'send', tone: 'warning' },
+  responded: { icon: 'inbox', tone: 'warning' },
   in_review: { icon: 'eye', tone: 'warning' },
   closed: { icon: 'check', tone: 'success' },
 };

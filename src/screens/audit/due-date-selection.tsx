@@ -69,7 +69,7 @@ export function DueDateSelection(props: DueDateSelectionProps): ReactElement {
       onClose={onClose}
       bottomBar={
         <BottomBar
-          hint={findingIds.size === 0 ? 'Tap the ones that get a new due date.' : undefined}
+          hint={findingIds.size === 0 ? 'Tap the ones that get a new due date' : undefined}
           primary={{
             label: 'Choose due date',
             icon: 'calendar',

@@ -67,6 +67,7 @@ export function ResponseHeader({ details, onAnswerNext }: ResponseHeaderProps): 
           <Button
             label={counts.answeredCount === 0 ? 'Start answering' : 'Continue answering'}
             icon="reply"
+            variant="tonal"
             onPress={onAnswerNext}
           />
         )}

@@ -30,7 +30,7 @@ export function SubmitBar({ details, onBeforeAction }: SubmitBarProps): ReactEle
     const isSubmitted = details.audit.status === 'responded' && answeredCount > 0;
     return (
       <BottomBar
-        hint={isSubmitted ? 'Submitted. The auditor will review your answers.' : undefined}
+        hint={isSubmitted ? 'The auditor will review your answers' : undefined}
         secondary={{ label: 'Export', icon: 'share', onPress: () => showExportSheet(auditId) }}
         primary={
           isSubmitted

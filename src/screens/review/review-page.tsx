@@ -78,8 +78,8 @@ export function ReviewPage({
   ).length;
   const closeHint =
     approvedCount === histories.length
-      ? 'Everything is approved.'
-      : `Approve ${histories.length - approvedCount} more to close the audit.`;
+      ? 'Everything is approved'
+      : `Approve ${histories.length - approvedCount} more to close the audit`;
   const historyEntries = getHistoryEntries(history);
 
   function showNextFinding(): void {
