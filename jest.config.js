@@ -60,6 +60,8 @@ function createPhoneProject(platform, preset) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,

@@ -16,12 +16,19 @@ import { ensureDevServer } from './dev-server';
 import { options } from './options';
 
 const pageCount = 2;
+const outputDirectory = 'screenshots';
 
 const variants = options.viewportNames.flatMap((viewportName) =>
   options.themes.map((colorScheme) => ({
     colorScheme,
     viewport: viewports[viewportName],
-    directory: `screenshots/${viewportName}-${colorScheme}${options.hasLargeText ? '-large-text' : ''}`,
+    variantName: [
+      colorScheme,
+      viewportName !== 'phone' && viewportName,
+      options.hasLargeText && 'large-text',
+    ]
+      .filter(Boolean)
+      .join('-'),
   })),
 );
 
@@ -37,6 +44,10 @@ const systemUiCss = `
     border-radius: 3px; background: white;
   }`;
 
+function getImagePath(scenarioName: string, variantName: string): string {
+  return `${outputDirectory}/${scenarioName}-${variantName}.png`;
+}
+
 function selectScenarioNames(allNames: string[]): string[] {
   const { namePrefixes } = options;
   if (namePrefixes.length === 0) return allNames;
@@ -47,14 +58,14 @@ function selectScenarioNames(allNames: string[]): string[] {
 
 /** Captures a failed scenario too, because the image shows how far it got. */
 async function captureScenario(page: Page, name: string, problems: string[]): Promise<void> {
-  for (const [index, { viewport, colorScheme, directory }] of variants.entries()) {
+  for (const [index, { viewport, colorScheme, variantName }] of variants.entries()) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     if (index === 0) {
       await switchScenario(page, name).catch((error: unknown) => problems.push(String(error)));
     }
     await waitForStableLayout(page);
-    await page.screenshot({ path: `${directory}/${name}.png` });
+    await page.screenshot({ path: getImagePath(name, variantName) });
   }
 }
 
@@ -85,8 +96,10 @@ async function captureScreenshots(): Promise<void> {
     const shards = Array.from({ length: pageCount }, (_, index) => captureShard(browser, index));
     const names = (await Promise.all(shards)).flat().sort();
     if (!options.writesSheets) return;
-    const fileNames = names.map((name) => `${name}.png`);
-    for (const { directory } of variants) await writeContactSheets(directory, fileNames);
+    for (const { variantName } of variants) {
+      const imagePaths = names.map((name) => getImagePath(name, variantName));
+      await writeContactSheets(imagePaths, `${outputDirectory}/sheets/${variantName}`);
+    }
   } finally {
     await browser.close();
   }

@@ -1,5 +1,5 @@
 import { mkdir } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, dirname } from 'node:path';
 
 import sharp, { type OverlayOptions } from 'sharp';
 
@@ -32,12 +32,14 @@ async function writeContactSheet(imagePaths: string[], outputPath: string): Prom
     .toFile(outputPath);
 }
 
-/** Combines the images of `directory`, which have one size, into captioned grids in `sheets/`. */
-export async function writeContactSheets(directory: string, fileNames: string[]): Promise<void> {
-  const imagePaths = fileNames.map((fileName) => join(directory, fileName));
-  await mkdir(join(directory, 'sheets'), { recursive: true });
+/** Combines images of one size into captioned grids, named `outputPrefix` and a number. */
+export async function writeContactSheets(
+  imagePaths: string[],
+  outputPrefix: string,
+): Promise<void> {
+  await mkdir(dirname(outputPrefix), { recursive: true });
   for (let start = 0; start < imagePaths.length; start += imagesPerSheet) {
-    const sheetPath = join(directory, 'sheets', `${start / imagesPerSheet + 1}.png`);
+    const sheetPath = `${outputPrefix}-${start / imagesPerSheet + 1}.png`;
     await writeContactSheet(imagePaths.slice(start, start + imagesPerSheet), sheetPath);
     console.log(sheetPath);
   }
