@@ -93,7 +93,7 @@ test('the PDF has the custom headings and every finding', async ({ page }) => {
   );
 });
 
-test('the PDF has the annotated photo', async ({ page }) => {
+test('the PDF has the annotated photo, on the cover and with its finding', async ({ page }) => {
   const device = await createPrintingDevice(page);
   const finding = buildFinding();
   const size = { width: 2048, height: 1536 };
@@ -112,7 +112,7 @@ test('the PDF has the annotated photo', async ({ page }) => {
   const centerPixels = pages
     .flatMap(({ images }) => images)
     .map((image) => getPixel(image, 0.5, 0.5));
-  expect(centerPixels.filter(({ red, green }) => red > 200 && green < 70)).toHaveLength(1);
+  expect(centerPixels.filter(({ red, green }) => red > 200 && green < 70)).toHaveLength(2);
 });
 
 test('the PDF has the signature, dark on white', async ({ page }) => {
