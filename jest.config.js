@@ -39,14 +39,14 @@ function createScriptTransform(platform) {
   return { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] };
 }
 
-function createPhoneProject(platform, preset) {
+function createPhoneProject(platform, preset, screenTestPattern) {
   // Watch plugins are a global option, which a project must not set.
   const { watchPlugins: _watchPlugins, ...presetOptions } = preset;
   return {
     ...presetOptions,
     ...sharedOptions,
     displayName: platform,
-    testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/platform/phone/**/*.test.ts'],
+    testMatch: [screenTestPattern, '<rootDir>/test/platform/phone/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ['<rootDir>/test/browser/'],
     transform: { ...createScriptTransform(platform), ...preset.transform },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
@@ -72,7 +72,8 @@ module.exports = {
       transform: createScriptTransform('ios'),
       setupFilesAfterEnv: ['<rootDir>/test/support/setup/all-projects.ts'],
     },
-    createPhoneProject('ios', iosPreset),
-    createPhoneProject('android', androidPreset),
+    // Screens and components have no platform branches, so their detailed tests run on one preset.
+    createPhoneProject('ios', iosPreset, '<rootDir>/test/{acceptance,ui}/*.test.tsx'),
+    createPhoneProject('android', androidPreset, '<rootDir>/test/**/*.test.tsx'),
   ],
 };

@@ -12,7 +12,7 @@ const timeZones = [
 const jestArguments = [
   '--selectProjects',
   'node',
-  'ios',
+  'android',
   '--testPathPattern',
   '\\.zoned\\.test\\.|workbook',
 ];

@@ -36,7 +36,7 @@ export async function renderApp(device: TestDevice) {
 
     /** Waits until exactly one enabled control has this accessible name, then presses it. */
     async press(name: string | RegExp, role: string | RegExp = pressableRolePattern) {
-      const control = await waitFor(() => queries.getByRole(role, { name, disabled: false }));
+      const control = await queries.findByRole(role, { name, disabled: false });
       await fireEventAsync.press(control);
     },
 

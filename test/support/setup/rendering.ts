@@ -1,6 +1,9 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+// React captures a stack trace for each element in development, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // The app updates whenever real database and file work finishes, which no act() scope can enclose.
