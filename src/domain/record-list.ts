@@ -20,6 +20,13 @@ export function groupRecords<T, K>(records: readonly T[], getKey: (record: T) =>
   return groups;
 }
 
+/** Returns consecutive slices of `elements`, each with at most `batchSize` of them. */
+export function splitIntoBatches<T>(elements: readonly T[], batchSize: number): T[][] {
+  return Array.from({ length: Math.ceil(elements.length / batchSize) }, (_, batchIndex) =>
+    elements.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );
+}
+
 export function sortByOrder<T extends { sortOrder: number }>(records: readonly T[]): T[] {
   return [...records].sort((first, second) => first.sortOrder - second.sortOrder);
 }

@@ -21,16 +21,19 @@ function toCondition({ column, ids = [] }: RowSelection): `${string}$tableName${
   return `$tableName.${column} IN (${ids.map((id) => `'${id}'`).join(',')})`;
 }
 
+const transactionStatements = ['BEGIN', 'END', 'ROLLBACK'];
+
 /**
- * The persister issues a transaction's statements concurrently, so after one failure the others
- * could commit on their own. Chaining them makes every later statement reject, except ROLLBACK.
+ * The persister issues its statements concurrently, so after one failure the others could commit
+ * on their own. Chaining them makes every later statement reject. Its transaction statements only
+ * wait for the chain, because the caller's transaction can span several persisters.
  */
 function createChainedConnection(database: Database): SQLiteDatabase {
   let previousStatement: Promise<unknown> = Promise.resolve();
   async function getAllAsync(sql: string, parameters: SqlValue[]): Promise<SqlRow[]> {
-    if (sql === 'ROLLBACK') {
+    if (transactionStatements.includes(sql)) {
       await Promise.allSettled([previousStatement]);
-      return database.isInTransaction() ? database.query(sql) : [];
+      return [];
     }
     const statement = previousStatement.then(() => database.query(sql, parameters));
     previousStatement = statement;
@@ -94,7 +97,7 @@ export async function loadTables(
   return store.getTables();
 }
 
-/** In one SQL transaction, upserts the rows of `tables` and deletes the other selected rows. */
+/** Upserts the rows of `tables` and deletes the other selected rows. Needs an open transaction. */
 export async function saveTables(
   database: Database,
   selections: readonly RowSelection[],

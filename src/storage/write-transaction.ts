@@ -1,10 +1,11 @@
-import type { Table, Tables } from 'tinybase/store';
+import type { Tables } from 'tinybase/store';
 
 import { indexById } from '../domain/record-list';
 import type { Database } from '../platform/database';
-import { decodeRow, encodeRecord } from './row-codec';
+import { decodeRow } from './row-codec';
+import { saveChanges, type RecordChange } from './save-changes';
 import type { Storage } from './storage';
-import { loadTables, saveTables, type RowSelection } from './table-persister';
+import { loadTables, type RowSelection } from './table-persister';
 import type { RecordByTable, TableName } from './tables';
 
 /** The records that a write loaded, and the means to replace them. */
@@ -20,29 +21,26 @@ export interface WriteScope {
 /** Runs in the write's `runExclusive` call, so no other write can make its result stale. */
 export type SelectionResolver = (database: Database) => Promise<RowSelection[]>;
 
-interface TableChange {
-  upsertedRows: Table;
-  changedIds: string[];
-}
-
 function diffRecords<Name extends TableName>(
   tableName: Name,
   loadedRecords: readonly RecordByTable[Name][],
   records: readonly RecordByTable[Name][],
-): TableChange {
+): RecordChange[] {
   const deletedRecordsById = indexById(loadedRecords);
-  const upsertedRows: Table = {};
+  const changes: RecordChange[] = [];
   for (const record of records) {
-    if (deletedRecordsById.get(record.id) !== record) {
-      const { id: _rowId, ...cells } = encodeRecord(tableName, record);
-      upsertedRows[record.id] = cells;
-    }
-    deletedRecordsById.delete(record.id);
+    const { id } = record;
+    if (deletedRecordsById.get(id) !== record) changes.push({ tableName, id, record });
+    deletedRecordsById.delete(id);
   }
-  return { upsertedRows, changedIds: [...Object.keys(upsertedRows), ...deletedRecordsById.keys()] };
+  for (const id of deletedRecordsById.keys()) changes.push({ tableName, id, record: null });
+  return changes;
 }
 
-function createWriteScope(loadedTables: Tables, changes: Map<TableName, TableChange>): WriteScope {
+function createWriteScope(
+  loadedTables: Tables,
+  changesByTable: Map<TableName, RecordChange[]>,
+): WriteScope {
   const recordsByTable: { [Name in TableName]?: RecordByTable[Name][] } = {};
 
   function getRecords<Name extends TableName>(tableName: Name): RecordByTable[Name][] {
@@ -59,7 +57,7 @@ function createWriteScope(loadedTables: Tables, changes: Map<TableName, TableCha
   return {
     getRecords,
     setRecords(tableName, records) {
-      changes.set(tableName, diffRecords(tableName, getRecords(tableName), records));
+      changesByTable.set(tableName, diffRecords(tableName, getRecords(tableName), records));
     },
   };
 }
@@ -74,24 +72,19 @@ export async function runWriteTransaction<T>(
   selections: readonly RowSelection[] | SelectionResolver,
   applyChange: (scope: WriteScope) => T,
 ): Promise<T> {
-  const savedSelections: RowSelection[] = [];
-  const result = await storage.runExclusive(async (database) => {
-    const changes = new Map<TableName, TableChange>();
+  const { result, changes } = await storage.runExclusive(async (database) => {
+    const changesByTable = new Map<TableName, RecordChange[]>();
     const loadedTables = await loadTables(
       database,
       typeof selections === 'function' ? await selections(database) : selections,
     );
-    const value = applyChange(createWriteScope(loadedTables, changes));
-    const tables: Tables = {};
-    for (const [tableName, { upsertedRows, changedIds }] of changes) {
-      if (changedIds.length > 0) savedSelections.push({ tableName, column: 'id', ids: changedIds });
-      if (Object.keys(upsertedRows).length > 0) tables[tableName] = upsertedRows;
-    }
-    if (savedSelections.length > 0) await saveTables(database, savedSelections, tables);
-    return value;
+    const result = applyChange(createWriteScope(loadedTables, changesByTable));
+    const changes = [...changesByTable.values()].flat();
+    if (changes.length > 0) await saveChanges(database, changes);
+    return { result, changes };
   });
-  if (savedSelections.length > 0) {
-    storage.notifyCommit(savedSelections.map(({ tableName }) => tableName));
+  if (changes.length > 0) {
+    storage.notifyCommit([...new Set(changes.map(({ tableName }) => tableName))]);
   }
   return result;
 }

@@ -35,8 +35,7 @@ describe('the audit editor', () => {
     const app = await renderApp(await createTestDevice());
     await app.press('New audit');
     await app.type('Title', 'Night shift');
-    // The persister ends its transaction with END.
-    await waitFor(() => expect(app.device.faults.operations).toContain('END'));
+    await waitFor(() => expect(app.device.faults.operations).toContain('COMMIT'));
 
     await app.restart();
 

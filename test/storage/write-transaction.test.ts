@@ -95,6 +95,19 @@ it('saves 2,000 photos in one transaction', async () => {
   expect((await getAuditDetails(phone.context, auditId)).photos).toHaveLength(2000);
 });
 
+it('commits no batch of a long write if its last record is invalid', async () => {
+  const phone = await startServices();
+  const auditId = await seedAudit(phone);
+  const validPhotos = Array.from({ length: 100 }, () => buildPhoto({ auditId }));
+  const photos = [...validPhotos, buildPhoto({ auditId, width: 0 })];
+
+  await expect(
+    changeAudit(phone.context, auditId, (data) => ({ ...data, photos })),
+  ).rejects.toThrow('width');
+
+  expect((await getAuditDetails(phone.context, auditId)).photos).toEqual([]);
+});
+
 it('refuses the 2,001st photo and names the limit', async () => {
   const phone = await startServices();
   const auditId = await seedAudit(phone);
