@@ -65,15 +65,16 @@ export function findSignature(data: AuditData, signatureId: string | null): Sign
   return data.signatures.find(({ id }) => id === signatureId);
 }
 
+export const recordLimits = [
+  ['findings', maxFindingsPerAudit],
+  ['photos', maxChildRecordsPerAudit],
+  ['responses', maxChildRecordsPerAudit],
+  ['reviews', maxChildRecordsPerAudit],
+  ['signatures', maxChildRecordsPerAudit],
+] as const;
+
 export function assertWithinLimits(data: AuditData): void {
-  const limits = [
-    ['findings', maxFindingsPerAudit],
-    ['photos', maxChildRecordsPerAudit],
-    ['responses', maxChildRecordsPerAudit],
-    ['reviews', maxChildRecordsPerAudit],
-    ['signatures', maxChildRecordsPerAudit],
-  ] as const;
-  for (const [listName, maxCount] of limits) {
+  for (const [listName, maxCount] of recordLimits) {
     if (data[listName].length > maxCount) {
       throw new UserFacingError(
         'This audit is full',

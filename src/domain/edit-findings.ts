@@ -35,7 +35,7 @@ function createFinding(data: AuditData, edit: FindingEdit, epochMs: number): Fin
   return {
     ...edit.input,
     auditId: data.audit.id,
-    sortOrder: data.findings.length,
+    sortOrder: Math.max(-1, ...data.findings.map(({ sortOrder }) => sortOrder)) + 1,
     findingNumber: getNextFindingNumber(data),
     senderSeverity: null,
     reviewState: 'open',

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { AuditData } from '../domain/audit-data';
-import { maxChildRecordsPerAudit } from '../domain/limits';
+import { recordLimits, type AuditData } from '../domain/audit-data';
 import type { Database } from '../platform/database';
 import { getScopedAudit, setScopedAudits } from './audit-records';
 import { selectAll, selectOne } from './sql';
@@ -16,16 +15,30 @@ export interface FindingTarget {
   deletedDraftId?: string;
 }
 
-const childTableNames = ['responses', 'reviews', 'photos'] as const;
-const childCountsSchema = z.object({ responses: z.int(), reviews: z.int(), photos: z.int() });
+const limitedTableNames = recordLimits.map(([tableName]) => tableName);
+const recordCountsSchema = z.record(z.enum(limitedTableNames), z.int());
+const idRowSchema = z.object({ id: z.string() });
 
-type ChildCounts = z.infer<typeof childCountsSchema>;
+type RecordCounts = z.infer<typeof recordCountsSchema>;
 
-function selectChildCounts(database: Database, auditId: string): Promise<ChildCounts> {
-  const columns = childTableNames.map(
+function selectRecordCounts(database: Database, auditId: string): Promise<RecordCounts> {
+  const columns = limitedTableNames.map(
     (tableName) => `(SELECT count(*) FROM ${tableName} WHERE auditId = ?1) AS ${tableName}`,
   );
-  return selectOne(database, childCountsSchema, `SELECT ${columns.join()}`, [auditId]);
+  return selectOne(database, recordCountsSchema, `SELECT ${columns.join()}`, [auditId]);
+}
+
+/** Returns the findings that a new one follows: the last in the list and the highest number. */
+async function selectLastFindingIds(database: Database, auditId: string): Promise<string[]> {
+  const rows = await selectAll(
+    database,
+    idRowSchema,
+    `SELECT id FROM (SELECT id FROM findings WHERE auditId = ?1 ORDER BY sortOrder DESC LIMIT 1)
+     UNION
+     SELECT id FROM (SELECT id FROM findings WHERE auditId = ?1 ORDER BY findingNumber DESC LIMIT 1)`,
+    [auditId],
+  );
+  return rows.map(({ id }) => id);
 }
 
 async function selectFindingRows(
@@ -36,7 +49,7 @@ async function selectFindingRows(
     // The unary plus keeps the query planner on the index of `column`.
     const rows = await selectAll(
       database,
-      z.object({ id: z.string() }),
+      idRowSchema,
       `SELECT id FROM ${tableName}
        WHERE +auditId = ? AND ${column} IN (SELECT value FROM json_each(?))`,
       [auditId, JSON.stringify(ids)],
@@ -45,15 +58,13 @@ async function selectFindingRows(
   }
 
   const isStored = (await selectIds('findings', 'id', [findingId])).length > 0;
+  const findingIds = isStored ? [findingId] : await selectLastFindingIds(database, auditId);
   const responseIds = await selectIds('responses', 'findingId', [findingId]);
   const reviewIds = await selectIds('reviews', 'findingId', [findingId]);
   const photoIds = await selectIds('photos', 'ownerId', [findingId, ...responseIds, ...reviewIds]);
   return [
     createIdSelection('audits', auditId),
-    // A new finding is numbered and counted with all the others.
-    isStored
-      ? createIdSelection('findings', findingId)
-      : { tableName: 'findings', column: 'auditId', ids: [auditId] },
+    { tableName: 'findings', column: 'id', ids: findingIds },
     { tableName: 'responses', column: 'id', ids: responseIds },
     { tableName: 'reviews', column: 'id', ids: reviewIds },
     { tableName: 'photos', column: 'id', ids: photoIds },
@@ -71,9 +82,9 @@ export function writeFinding(
   target: FindingTarget,
   applyChange: (storedAudits: AuditData[]) => AuditData[],
 ): Promise<boolean> {
-  let storedCounts: ChildCounts;
+  let storedCounts: RecordCounts;
   async function resolveSelections(database: Database): Promise<RowSelection[]> {
-    storedCounts = await selectChildCounts(database, target.auditId);
+    storedCounts = await selectRecordCounts(database, target.auditId);
     return selectFindingRows(database, target);
   }
 
@@ -81,9 +92,8 @@ export function writeFinding(
     const stored = getScopedAudit(scope, target.auditId);
     const [data] = stored ? applyChange([stored]) : [];
     if (!stored || !data) return false;
-    const exceedsLimit = childTableNames.some(
-      (name) =>
-        storedCounts[name] + data[name].length - stored[name].length > maxChildRecordsPerAudit,
+    const exceedsLimit = recordLimits.some(
+      ([name, maxCount]) => storedCounts[name] + data[name].length - stored[name].length > maxCount,
     );
     if (exceedsLimit || data.audit.status !== stored.audit.status) return false;
     setScopedAudits(scope, [data]);

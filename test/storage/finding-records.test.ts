@@ -24,6 +24,19 @@ it("loads none of another finding's records", async () => {
   ]);
 });
 
+it('appends a finding after the last one, with the number after the highest', async () => {
+  const { phone, auditId } = await startWithTwoFindings();
+  await changeAudit(phone.context, auditId, (data) => ({
+    ...data,
+    findings: data.findings.map((finding) => ({ ...finding, sortOrder: 1 - finding.sortOrder })),
+  }));
+
+  const id = await seedFinding(phone, auditId);
+
+  const { findings } = await getAuditDetails(phone.context, auditId);
+  expect(findings.at(-1)).toMatchObject({ id, sortOrder: 2, findingNumber: 3 });
+});
+
 it('keeps the records that it did not load', async () => {
   const { phone, auditId, findingId, otherFindingId } = await startWithTwoFindings();
 
