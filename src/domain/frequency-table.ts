@@ -1,3 +1,5 @@
+import { groupRecords } from './record-list';
+
 /** How many findings have `value`. */
 export interface Frequency<Value> {
   value: Value;
@@ -6,6 +8,16 @@ export interface Frequency<Value> {
 
 export function sumCounts(frequencies: readonly { count: number }[]): number {
   return frequencies.reduce((total, { count }) => total + count, 0);
+}
+
+/** Adds up the counts of `rows` for each value of `getValue`, the most frequent first. */
+export function sumCountsByValue<Row extends { count: number }, Value>(
+  rows: readonly Row[],
+  getValue: (row: Row) => Value,
+): Frequency<Value>[] {
+  return [...groupRecords(rows, getValue)]
+    .map(([value, group]) => ({ value, count: sumCounts(group) }))
+    .sort((first, second) => second.count - first.count);
 }
 
 /** Returns null for no values, and the mean of the two middle values for an even count. */

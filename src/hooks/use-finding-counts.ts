@@ -3,7 +3,11 @@ import type { FindingFilter, NamedLocation } from '../domain/finding-filter';
 import type { Frequency } from '../domain/frequency-table';
 import type { InsightScope } from '../domain/insight-filters';
 import type { SeverityLevel } from '../domain/records/severity';
-import { readDueCounts, readLocationCounts, readSeverityCounts } from '../storage/finding-counts';
+import {
+  readAuditFieldCounts,
+  readDueCounts,
+  readFindingFieldCounts,
+} from '../storage/finding-counts';
 import { readInsights, type Insights } from '../storage/insights';
 import { useCurrentDate } from './use-current-date';
 import { useStorageQuery, type StorageQuery } from './use-storage-query';
@@ -16,14 +20,16 @@ export function useDueCounts(filter: FindingFilter): StorageQuery<Record<DueGrou
 }
 
 export function useLocationCounts(filter: FindingFilter): StorageQuery<Frequency<NamedLocation>[]> {
-  return useStorageQuery(['locationCounts', filter], (storage) =>
-    readLocationCounts(storage, filter),
+  return useStorageQuery(
+    ['locationCounts', filter],
+    async (storage) => (await readAuditFieldCounts(storage, filter)).locations,
   );
 }
 
 export function useSeverityCounts(filter: FindingFilter): StorageQuery<Frequency<SeverityLevel>[]> {
-  return useStorageQuery(['severityCounts', filter], (storage) =>
-    readSeverityCounts(storage, filter),
+  return useStorageQuery(
+    ['severityCounts', filter],
+    async (storage) => (await readFindingFieldCounts(storage, filter)).severities,
   );
 }
 

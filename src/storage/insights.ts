@@ -1,12 +1,10 @@
-import { z } from 'zod';
-
 import type { CalendarDate } from '../domain/calendar-date';
 import type { NamedLocation } from '../domain/finding-filter';
 import { getMedian, getPercentage, sumCounts, type Frequency } from '../domain/frequency-table';
 import { createInsightFilters, getChartMonths, type InsightScope } from '../domain/insight-filters';
 import type { SeverityLevel } from '../domain/records/severity';
 import { readClosedCounts } from './closed-counts';
-import { readFrequencies, readLocationCounts, readSeverityCounts } from './finding-counts';
+import { readAuditFieldCounts, readFindingFieldCounts } from './finding-counts';
 import { readFindingCount } from './finding-list';
 import type { Storage } from './storage';
 
@@ -33,8 +31,6 @@ export interface Insights {
   hazardCodes: Frequency<string>[];
 }
 
-const raisedMonthSql = 'substr(audits.auditDate, 1, 7)';
-
 /** The frequencies have `YYYY-MM` values. All time starts at the first month with a finding. */
 function createMonthCounts(
   scope: InsightScope,
@@ -56,8 +52,8 @@ function createMonthCounts(
 
 export async function readInsights(storage: Storage, scope: InsightScope): Promise<Insights> {
   const { open, overdue, raised, closed } = createInsightFilters(scope);
-  const raisedMonths = await readFrequencies(storage, raised, raisedMonthSql, z.string());
-  const hazardCodes = await readFrequencies(storage, raised, 'findings.hazardCode', z.string());
+  const { raisedMonths, locations } = await readAuditFieldCounts(storage, raised);
+  const { hazardCodes, severities } = await readFindingFieldCounts(storage, raised);
   const { closedMonths, daysToClose, closedOnTimeCount } = await readClosedCounts(storage, closed);
   const closedCount = sumCounts(closedMonths);
   return {
@@ -70,8 +66,8 @@ export async function readInsights(storage: Storage, scope: InsightScope): Promi
     closedOnTimePercentage: getPercentage(closedOnTimeCount, closedCount),
     medianDaysToClose: getMedian(daysToClose),
     months: createMonthCounts(scope, raisedMonths, closedMonths),
-    severities: await readSeverityCounts(storage, raised),
-    locations: await readLocationCounts(storage, raised),
-    hazardCodes: hazardCodes.filter(({ value }) => value !== ''),
+    severities,
+    locations,
+    hazardCodes,
   };
 }

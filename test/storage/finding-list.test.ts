@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FindingFilter } from '../../src/domain/finding-filter';
-import { readDueCounts, readSeverityCounts } from '../../src/storage/finding-counts';
+import { readDueCounts, readFindingFieldCounts } from '../../src/storage/finding-counts';
 import { readFindingCount, readFindingPage } from '../../src/storage/finding-list';
 import { severityIds } from '../support/builders';
 import { seedSignature, startServices, type ServiceDevice } from '../support/seed-records';
@@ -57,7 +57,7 @@ it("counts an own and a sender's severity of the same name together", async () =
   await storeOwnedFindings(phone, [{ severityId: severityIds.high }]);
   await storeReceivedFindings(phone, [{ senderSeverity: { name: 'High', index: 2, count: 5 } }]);
 
-  expect(await readSeverityCounts(phone.context.storage, open)).toEqual([
+  expect((await readFindingFieldCounts(phone.context.storage, open)).severities).toEqual([
     { value: { name: 'High', index: 2, count: 3 }, count: 2 },
   ]);
 });
