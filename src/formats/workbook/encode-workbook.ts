@@ -1,6 +1,7 @@
-import type { CellObject } from 'xlsx';
+import type { AOA2SheetOpts, CellObject } from 'xlsx';
 
 import { countDaysBetween } from '../../domain/calendar-date';
+import { splitIntoBatches } from '../../domain/record-list';
 import { removeControlCharacters } from '../../domain/text';
 import type { Cell, Sheet } from './sheet';
 
@@ -12,6 +13,9 @@ const maxCellLength = 32_767;
 const maxSheetNameLength = 31;
 /** Older versions of Excel show longer text as "####" if the cell has the text format. */
 const maxTextFormatLength = 255;
+const rowsPerBatch = 200;
+/** `dense` stores cells in arrays instead of by address. SheetJS's types omit it here. */
+const sheetOptions: AOA2SheetOpts & { dense: boolean } = { dense: true };
 
 function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
@@ -52,21 +56,32 @@ function createSheetName(name: string, usedNames: readonly string[]): string {
   return sheetName;
 }
 
-/** Returns the bytes of an .xlsx file. Each sheet has a header row with a filter. */
-export async function encodeWorkbook(sheets: readonly Sheet[]): Promise<Uint8Array> {
+/**
+ * Returns the bytes of an .xlsx file. Each sheet has a header row with a filter. `afterBatch` is
+ * awaited between batches of rows; only SheetJS's final `write` cannot be divided.
+ */
+export async function encodeWorkbook(
+  sheets: readonly Sheet[],
+  afterBatch?: () => Promise<void>,
+): Promise<Uint8Array> {
   // Loaded on first use, so that evaluating SheetJS does not delay start-up.
   const { utils, write } = await import('xlsx/dist/xlsx.mini.min');
   const workbook = utils.book_new();
   for (const { name, columns, rows } of sheets) {
-    const headerRow = columns.map(({ header }) => header);
-    const worksheet = utils.aoa_to_sheet([headerRow, ...rows].map((row) => row.map(createCell)));
+    const headerCells = columns.map(({ header }) => createCell(header));
+    const worksheet = utils.aoa_to_sheet([headerCells], sheetOptions);
+    for (const [batchIndex, batch] of splitIntoBatches(rows, rowsPerBatch).entries()) {
+      const cells = batch.map((row) => row.map(createCell));
+      utils.sheet_add_aoa(worksheet, cells, { origin: 1 + batchIndex * rowsPerBatch });
+      await afterBatch?.();
+    }
     const lastCell = { r: rows.length, c: columns.length - 1 };
     worksheet['!autofilter'] = { ref: utils.encode_range({ r: 0, c: 0 }, lastCell) };
     worksheet['!cols'] = columns.map(({ width }) => ({ wch: width }));
     utils.book_append_sheet(workbook, worksheet, createSheetName(name, workbook.SheetNames));
   }
   // Without `bookSST`, text is stored as formula results, which Apple's viewers show as blank.
-  return new Uint8Array(
-    write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true }),
-  );
+  // The type `buffer` is a Uint8Array where Buffer is absent; `array` goes through a binary string.
+  // `compression` is off, because it would double the time for which this call blocks.
+  return write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true });
 }

@@ -3,6 +3,7 @@ import { createAuditSheets } from '../../formats/workbook/audit-sheets';
 import { encodeWorkbook } from '../../formats/workbook/encode-workbook';
 import { getAuditDetails } from '../audits/change-audit';
 import { assertFreeSpace } from '../files/free-space';
+import { yieldToEventLoop } from '../files/job-progress';
 import { getCurrentDate, type ServiceContext } from '../service-context';
 import { shareWorkbook } from './share-workbook';
 
@@ -12,7 +13,8 @@ export async function measureAuditWorkbook(
   auditId: string,
 ): Promise<number> {
   const details = await getAuditDetails(context, auditId);
-  const bytes = await encodeWorkbook(createAuditSheets(details, getCurrentDate(context)));
+  const sheets = createAuditSheets(details, getCurrentDate(context));
+  const bytes = await encodeWorkbook(sheets, yieldToEventLoop);
   await assertFreeSpace(context, bytes.length);
   return bytes.length;
 }

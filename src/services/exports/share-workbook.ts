@@ -24,8 +24,7 @@ export async function shareWorkbook(
 ): Promise<void> {
   const { fileSystem, shareSheet } = context.platform;
   const path = await runFileJob(context, async (workDirectoryPath) => {
-    await reportProgress(options, 0);
-    const bytes = await encodeWorkbook(sheets);
+    const bytes = await encodeWorkbook(sheets, () => reportProgress(options, 0));
     await assertFreeSpace(context, bytes.length);
     const targetPath = joinPath(workDirectoryPath, fileName);
     await fileSystem.appendBytes(targetPath, bytes);

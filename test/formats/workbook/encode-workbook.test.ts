@@ -33,6 +33,30 @@ it.each([
   expect(await readCellBack(text)).toBe(text);
 });
 
+it('keeps the order of the rows across batches', async () => {
+  const rows = Array.from({ length: 450 }, (_, index) => [index]);
+
+  const [sheet] = await readWorkbook(await encodeWorkbook([{ ...buildSheet(), rows }]));
+
+  expect(sheet?.rows).toEqual([['Value'], ...rows]);
+});
+
+it('returns the same workbook without the Buffer global, which a phone lacks', async () => {
+  const nodeBuffer = globalThis.Buffer;
+  let bytes;
+  jest.resetModules();
+  try {
+    globalThis.Buffer = undefined;
+    bytes = await encodeWorkbook([buildSheet('حاجز 🚧')]);
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+    jest.resetModules();
+  }
+
+  expect(bytes).toBeInstanceOf(Uint8Array);
+  expect((await readWorkbook(bytes))[0]?.rows).toEqual([['Value'], ['حاجز 🚧']]);
+});
+
 it.each([
   ['U+000B', 'loose\u000Brail', 'loose\nrail'],
   ['U+0002', 'loose \u0002rail', 'loose rail'],
