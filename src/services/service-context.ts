@@ -21,6 +21,9 @@ export interface ServiceContext {
   fileJobs: { activeCount: number; cleanupMutex: Mutex };
 }
 
+/** The context of a service that uses no database. */
+export type PlatformContext = Pick<ServiceContext, 'platform'>;
+
 export async function createServiceContext(platform: Platform): Promise<ServiceContext> {
   const systemUi = { openCount: 0 };
   return {

@@ -5,6 +5,7 @@ import { unzipSync } from 'fflate';
 import type { FilePath } from '../../src/domain/file-path';
 import { runAutomaticBackup } from '../../src/services/backups/run-automatic-backup';
 import { cleanUpFiles } from '../../src/services/files/clean-up-files';
+import { deleteAllReducedCopies } from '../../src/services/files/reduced-copies';
 import { createServiceContext } from '../../src/services/service-context';
 import { updateSettings } from '../../src/services/settings/update-settings';
 import { backupTableNames, imageColumns } from '../../src/storage/backup-records';
@@ -72,6 +73,8 @@ export async function readStateAfterRestart(phone: ServiceDevice) {
   const restarted = await restartServices(phone);
   await cleanUpFiles(restarted.context);
   await runAutomaticBackup(restarted.context);
+  // The copies outlive a launch. reduced-copies.test.ts checks that a partial one is never used.
+  await deleteAllReducedCopies(restarted.context);
   await expectOnlyReferencedFiles(restarted);
   const state = await readStoredState(restarted);
   await restarted.context.storage.close();

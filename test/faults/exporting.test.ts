@@ -2,6 +2,7 @@ import { shareAuditWorkbook } from '../../src/services/exports/export-audit-work
 import { exportReport, shareReport } from '../../src/services/exports/export-report';
 import { seedAuditWithImages } from '../support/backup-actions';
 import { answerFindings, exportBundleBytes, sendRequest, startExchange } from '../support/exchange';
+import { seedAuditWithLargePhotos } from '../support/large-photos';
 import { seedSignature, startServices } from '../support/seed-records';
 import { createSnapshot } from './device-snapshot';
 import { describeFaultSweep } from './fault-sweep';
@@ -26,6 +27,19 @@ describeFaultSweep('exporting a PDF', async () => {
         device.printJobs.map(({ html }) => html),
         decodeText(device.getLastSharedFile().bytes),
       ];
+    },
+  };
+});
+
+describeFaultSweep('exporting a PDF with a reduced photo', async () => {
+  const original = await startServices();
+  const auditId = await seedAuditWithLargePhotos(original, 1);
+  return {
+    snapshot: await createSnapshot(original),
+    isReadOnly: true,
+    async runOperation({ device, context }) {
+      await exportReport(context, auditId);
+      return device.printJobs.map(({ html }) => html);
     },
   };
 });

@@ -2,6 +2,7 @@ import { fireEventAsync, waitFor, within } from '@testing-library/react-native';
 
 import { changeAudit } from '../../src/services/audits/change-audit';
 import { buildFinding } from '../support/builders';
+import { seedAuditWithLargePhotos } from '../support/large-photos';
 import { renderApp } from '../support/render-app';
 import { createSeededDevice, seedAudit, seedFinding, seedSignature } from '../support/seed-records';
 
@@ -30,6 +31,15 @@ describe('the audit screen', () => {
     await app.press('Add finding');
 
     await waitFor(() => expect(app.device.cameraLaunchCount).toBe(1));
+  });
+
+  it("reduces the report's photos in the background", async () => {
+    const { device } = await createSeededDevice((phone) => seedAuditWithLargePhotos(phone, 1));
+    const app = await renderApp(device);
+
+    await app.press(/^Crushing plant walkdown/);
+
+    await waitFor(() => expect(device.fileSystem.listFiles('cache/reduced')).toHaveLength(1));
   });
 
   it('says why the audit cannot close', async () => {

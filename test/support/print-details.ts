@@ -27,6 +27,6 @@ export async function printDetails(
     '2027-01-10T10:00:00.000Z',
   );
   await platform.fileSystem.createDirectory(workDirectoryPath);
-  const plan = await planReport(platform, report, workDirectoryPath, {});
+  const plan = await planReport(platform, report, {});
   return printReport(platform, plan, workDirectoryPath, {});
 }

@@ -28,13 +28,20 @@ export function getBase64Length(byteCount: number): number {
   return Math.ceil(byteCount / 3) * 4;
 }
 
-function readPngSize(view: DataView): ImageSize | null {
+function createView({ buffer, byteOffset, byteLength }: Uint8Array): DataView {
+  return new DataView(buffer, byteOffset, byteLength);
+}
+
+function readPngSize(header: Uint8Array): ImageSize | null {
+  const view = createView(header);
   const isPng =
     view.byteLength >= 24 && pngSignature.every((byte, index) => view.getUint8(index) === byte);
   return isPng ? { width: view.getUint32(16), height: view.getUint32(20) } : null;
 }
 
-function readJpegSize(view: DataView): ImageSize | null {
+/** Returns null if `header` is not the start of a JPEG, up to its frame header. */
+export function readJpegSize(header: Uint8Array): ImageSize | null {
+  const view = createView(header);
   if (view.byteLength < 2 || view.getUint16(0) !== 0xffd8) return null;
   // Each segment is a 2-byte marker followed by its own 2-byte length.
   for (let offset = 2; offset + 9 <= view.byteLength; offset += 2 + view.getUint16(offset + 2)) {
@@ -47,8 +54,7 @@ function readJpegSize(view: DataView): ImageSize | null {
 
 /** Checks the file signature and the dimensions without decoding the image. */
 export function readImageHeader(header: Uint8Array, format: ImageFormat): ImageSize {
-  const view = new DataView(header.buffer, header.byteOffset, header.byteLength);
-  const size = format === 'jpg' ? readJpegSize(view) : readPngSize(view);
+  const size = format === 'jpg' ? readJpegSize(header) : readPngSize(header);
   if (!size || size.width === 0 || size.height === 0) {
     throw createInvalidBundleError(
       format === 'jpg'

@@ -17,13 +17,13 @@ function escapeHtml(text: string): string {
 function toMarkup(value: HtmlValue): string {
   if (value === null || value === false) return '';
   if (typeof value === 'string' || typeof value === 'number') return escapeHtml(String(value));
-  return 'markup' in value ? value.markup : value.map(toMarkup).join('');
+  if ('markup' in value) return value.markup;
+  // `join` would copy each photo's base64 again at every level of nesting.
+  return value.reduce<string>((markup, element) => markup + toMarkup(element), '');
 }
 
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  return {
-    markup: literals.map((literal, index) => literal + toMarkup(values[index] ?? null)).join(''),
-  };
+  return { markup: toMarkup(literals.map((markup, index) => [{ markup }, values[index] ?? null])) };
 }
 
 /** Renders user text with its line breaks, in its own writing direction. */

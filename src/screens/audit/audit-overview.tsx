@@ -8,6 +8,7 @@ import { getNextStep } from '../../domain/audit-next-step';
 import { countFindings } from '../../domain/audit-summary';
 import { toInlineLabel } from '../../domain/text';
 import { useCurrentDate } from '../../hooks/use-current-date';
+import { useReportPreparation } from '../../hooks/use-report-preparation';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
@@ -30,6 +31,7 @@ export function AuditOverview({ details }: { details: AuditDetails }): ReactElem
   const [filter, setFilter] = useState<AuditFindingFilter>({});
   const [isSelecting, setIsSelecting] = useState(false);
   const { actions, openFinding, openMenu } = useAuditActions(details, () => setIsSelecting(true));
+  useReportPreparation(details);
   const counts = useMemo(() => countFindings(details, currentDate), [details, currentDate]);
   const histories = useMemo(
     () => filterFindingHistories(details, filter, currentDate),

@@ -35,16 +35,16 @@ function getFileNameSuffix({ purpose, roundNumber }: BundleDescription): string 
 async function writeBundleFile(
   context: ServiceContext,
   { bundle, reduction }: MeasuredBundle,
-  paths: { path: FilePath; workDirectoryPath: FilePath },
+  filePath: FilePath,
   options: JobOptions,
 ): Promise<number> {
   const { fileSystem } = context.platform;
-  const readPhoto = createImageReader(context, reduction, paths.workDirectoryPath);
+  const readPhoto = createImageReader(context, reduction);
   let byteCount = 0;
   let photoCount = 0;
   await writeBundle(bundle, {
     async appendBytes(bytes) {
-      await fileSystem.appendBytes(paths.path, bytes);
+      await fileSystem.appendBytes(filePath, bytes);
       byteCount += bytes.length;
     },
     loadSignature: async ({ path }) => ({ base64: await fileSystem.readBase64(path) }),
@@ -71,7 +71,7 @@ function exportBundle(
     const details = await getAuditDetails(context, auditId);
     assertAuditUnlocked(context, details.audit);
     const prepared = prepareSend(details, purpose, createChangeContext(context));
-    const measured = await measureBundle(context, prepared, workDirectoryPath, {
+    const measured = await measureBundle(context, prepared, {
       ...options,
       ...scaleProgress(options, 0, 0.1),
     });
@@ -90,7 +90,7 @@ function exportBundle(
     const byteCount = await writeBundleFile(
       context,
       measured,
-      { path, workDirectoryPath },
+      path,
       scaleProgress(options, 0.1, 1),
     );
 

@@ -4,7 +4,6 @@ import {
   omitMissingImages,
   type PreparedSend,
 } from '../../domain/exchange/outgoing-records';
-import type { FilePath } from '../../domain/file-path';
 import { getBase64Length } from '../../formats/bundle/image-data';
 import { measureBundleRecords } from '../../formats/bundle/write-bundle';
 import type { JobOptions } from '../files/job-progress';
@@ -30,7 +29,6 @@ export interface MeasuredBundle {
 export async function measureBundle(
   context: ServiceContext,
   prepared: PreparedSend,
-  workDirectoryPath: FilePath,
   options: BundleExportOptions,
 ): Promise<MeasuredBundle> {
   const { signatures, photos } = prepared.bundle;
@@ -47,7 +45,6 @@ export async function measureBundle(
     {
       images: photos.map(({ image }) => image),
       budgetBytes: options.isFullSize ? Infinity : photoBudgetBytes,
-      workDirectoryPath,
     },
     options,
   );

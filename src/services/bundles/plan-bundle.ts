@@ -28,11 +28,10 @@ export function planBundle(
   purpose: SendPurpose,
   options: JobOptions = {},
 ): Promise<BundlePlan> {
-  return runFileJob(context, async (workDirectoryPath) => {
+  return runFileJob(context, async () => {
     const details = await getAuditDetails(context, auditId);
     const prepared = prepareSend(details, purpose, createChangeContext(context));
-    const measured = await measureBundle(context, prepared, workDirectoryPath, options);
-    await context.platform.fileSystem.deleteEntry(workDirectoryPath);
+    const measured = await measureBundle(context, prepared, options);
     const { bundleId: _bundleId, ...description } = describeBundle(measured.bundle);
     return {
       ...description,

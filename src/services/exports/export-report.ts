@@ -1,6 +1,7 @@
+import type { AuditDetails } from '../../domain/audit-data';
 import { toTimestamp } from '../../domain/calendar-date';
 import type { FilePath } from '../../domain/file-path';
-import { createReport } from '../../formats/report/report';
+import { createReport, type Report } from '../../formats/report/report';
 import { readSettings } from '../../storage/settings-records';
 import { getAuditDetails } from '../audits/change-audit';
 import { assertFreeSpace } from '../files/free-space';
@@ -19,18 +20,18 @@ export interface ExportedReport extends ReportEstimate {
   subject: string;
 }
 
-async function prepareReport(
+export async function readReport(context: ServiceContext, details: AuditDetails): Promise<Report> {
+  const settings = await readSettings(context.storage);
+  return createReport(details, settings, toTimestamp(context.platform.clock.getEpochMs()));
+}
+
+async function planExport(
   context: ServiceContext,
   auditId: string,
-  workDirectoryPath: FilePath,
   options: JobOptions,
 ): Promise<ReportPlan> {
-  const report = createReport(
-    await getAuditDetails(context, auditId),
-    await readSettings(context.storage),
-    toTimestamp(context.platform.clock.getEpochMs()),
-  );
-  const plan = await planReport(context.platform, report, workDirectoryPath, options);
+  const report = await readReport(context, await getAuditDetails(context, auditId));
+  const plan = await planReport(context.platform, report, options);
   await assertFreeSpace(context, plan.estimate.sizeBytes + freeSpaceMarginBytes);
   return plan;
 }
@@ -41,10 +42,7 @@ export function estimateReport(
   auditId: string,
   options: JobOptions = {},
 ): Promise<ReportEstimate> {
-  return runFileJob(context, async (workDirectoryPath) => {
-    const { estimate } = await prepareReport(context, auditId, workDirectoryPath, options);
-    return estimate;
-  });
+  return runFileJob(context, async () => (await planExport(context, auditId, options)).estimate);
 }
 
 /** Writes the audit's PDF report. The files stay until the next launch. */
@@ -57,7 +55,7 @@ export function exportReport(
   const planOptions = scaleProgress(options, 0, 0.1);
   const printOptions = scaleProgress(options, 0.1, 0.9);
   return runFileJob(context, async (workDirectoryPath) => {
-    const plan = await prepareReport(context, auditId, workDirectoryPath, planOptions);
+    const plan = await planExport(context, auditId, planOptions);
     const paths = await printReport(platform, plan, workDirectoryPath, printOptions);
     await reportProgress(options, 1);
     const { audit, profile } = plan.report.details;

@@ -14,7 +14,7 @@ import {
 export const maxHtmlBytes = 15_000_000;
 /** Images are base64 in the HTML, so this many bytes fit both an email and a single PDF. */
 const maxReportBytes = Math.min(maxEmailBytes, maxHtmlBytes * 0.75);
-const maxReportPhotoEdgePx = 1024;
+export const maxReportPhotoEdgePx = 1024;
 /** What a PDF needs besides its images: fonts, and the text and shapes of each block. */
 const documentOverheadBytes = 60_000;
 const blockOverheadBytes = 4_000;
@@ -54,7 +54,6 @@ async function estimateOverheadBytes(platform: Platform, report: Report): Promis
 export async function planReport(
   platform: Platform,
   report: Report,
-  workDirectoryPath: FilePath,
   options: JobOptions,
 ): Promise<ReportPlan> {
   const overheadBytes = await estimateOverheadBytes(platform, report);
@@ -62,7 +61,6 @@ export async function planReport(
     images: getSourceImages(report),
     budgetBytes: maxReportBytes - overheadBytes,
     maxEdgePx: maxReportPhotoEdgePx,
-    workDirectoryPath,
   };
   const reduction = await planPhotoReduction({ platform }, request, options);
   const missingPaths = new Set(reduction.missingPaths);

@@ -1,12 +1,9 @@
-import { Mutex } from 'async-mutex';
-
 import { CancelledError, UserFacingError } from '../../domain/errors';
 import type { Printer, PrintOptions } from '../../platform/documents';
 import { throwIfCancelled, type JobOptions } from '../files/job-progress';
+import { getResourceMutex } from '../resource-mutex';
 
 export const printTimeoutMs = 120_000;
-
-const mutexesByPrinter = new WeakMap<Printer, Mutex>();
 
 /** The native call never settles if its web view crashes. */
 function printWithTimeout(printer: Printer, printOptions: PrintOptions): Promise<void> {
@@ -31,12 +28,10 @@ export function printPdf(
   printOptions: PrintOptions,
   options: JobOptions,
 ): Promise<void> {
-  const mutex = mutexesByPrinter.get(printer) ?? new Mutex();
-  mutexesByPrinter.set(printer, mutex);
   return new Promise((resolve, reject) => {
     const rejectAsCancelled = (): void => reject(new CancelledError());
     options.signal?.addEventListener('abort', rejectAsCancelled);
-    mutex
+    getResourceMutex(printer)
       .runExclusive(() => {
         throwIfCancelled(options);
         return printWithTimeout(printer, printOptions);

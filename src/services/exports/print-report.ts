@@ -61,7 +61,7 @@ export async function printReport(
   workDirectoryPath: FilePath,
   options: JobOptions,
 ): Promise<FilePath[]> {
-  const readImage = createImageReader({ platform }, reduction, workDirectoryPath);
+  const readImage = createImageReader({ platform }, reduction);
   const unreducedUris = await readUnreducedImages(platform, report);
   const emptyPart = { partNumber: report.findings.length + 2, isLastPart: false, blocks: [] };
   const maxBlockBytes =

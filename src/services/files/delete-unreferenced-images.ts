@@ -6,6 +6,7 @@ import {
 import { runInBackground } from '../run-in-background';
 import type { ServiceContext } from '../service-context';
 import { yieldToEventLoop } from './job-progress';
+import { deleteReducedCopies } from './reduced-copies';
 
 const batchSize = 100;
 
@@ -16,7 +17,10 @@ export function deleteUnreferencedImages(context: ServiceContext): Promise<void>
     while (fileJobs.activeCount === 0) {
       const paths = await readOrphanedImages(storage, launchId, batchSize);
       if (paths.length === 0) break;
-      for (const path of paths) await platform.fileSystem.deleteEntry(path);
+      for (const path of paths) {
+        await platform.fileSystem.deleteEntry(path);
+        await deleteReducedCopies(context, path);
+      }
       await dequeueImages(storage, paths);
       await yieldToEventLoop();
     }

@@ -1,15 +1,15 @@
 import { getTotalBytes } from '../../domain/byte-size';
-import { joinPath, type FilePath } from '../../domain/file-path';
+import type { FilePath } from '../../domain/file-path';
 import { maxPhotoEdgePx } from '../../domain/limits';
 import type { ImageSize } from '../../platform/images';
 import { reportProgress, throwIfCancelled, type JobOptions } from '../files/job-progress';
-import { readIntactImageSize } from '../files/intact-image-sizes';
-import type { ServiceContext } from '../service-context';
+import { readIntactImageSizes } from '../files/intact-image-sizes';
+import { getReducedCopy, type MeasuredImage } from '../files/reduced-copies';
+import type { PlatformContext } from '../service-context';
 
 /** The largest attachment that stays below common mail limits after MIME encoding. */
 export const maxEmailBytes = 14_000_000;
 
-const reducedQuality = 0.6;
 const minEdgePx = 640;
 const edgeStepsPx = [2048, 1800, 1600, 1400, 1200, 1024, 900, 800, 720, minEdgePx];
 const sampleCount = 4;
@@ -18,14 +18,8 @@ const usableBudgetFraction = 0.94;
 /** Weights recent images most, because bytes per pixel change with the scene and the size. */
 const observationDecay = 0.8;
 
-type PlatformContext = Pick<ServiceContext, 'platform'>;
-
 export interface SourceImage extends ImageSize {
   path: FilePath;
-}
-
-interface MeasuredImage extends SourceImage {
-  sizeBytes: number;
 }
 
 interface EmbeddedImage extends ImageSize {
@@ -39,7 +33,6 @@ export interface ReductionRequest {
   /** JPEG bytes, before base64 encoding. `Infinity` keeps every image at full size. */
   budgetBytes: number;
   maxEdgePx?: number;
-  workDirectoryPath: FilePath;
 }
 
 export interface ReductionPlan {
@@ -56,8 +49,15 @@ export interface ReductionPlan {
   originalBytes: number;
 }
 
-/** Returns the image at `path` as it is to be embedded, or null if it is in `missingPaths`. */
+/** Returns the file to embed for the image at `path`, or null if it is in `missingPaths`. */
+type ImageSelector = (path: FilePath) => Promise<MeasuredImage | null>;
+
+/** Like `ImageSelector`, but returns the file's contents. */
 export type ImageReader = (path: FilePath) => Promise<EmbeddedImage | null>;
+
+export function isOversized({ width, height }: ImageSize, maxEdgePx: number): boolean {
+  return Math.max(width, height) > maxEdgePx;
+}
 
 /** Returns the total size of `images` at `edgePx` if size were proportional to pixel count. */
 function sumScaledBytes(images: readonly MeasuredImage[], edgePx: number): number {
@@ -68,13 +68,11 @@ function sumScaledBytes(images: readonly MeasuredImage[], edgePx: number): numbe
 
 /** Returns the largest step up to `maxEdgePx` that is predicted to fit, or else the smallest. */
 function selectEdge(
-  images: readonly MeasuredImage[],
   maxEdgePx: number,
-  sizeFactor: number,
+  predictBytes: (edgePx: number) => number,
   availableBytes: number,
 ): number {
-  const fitsBudget = (edgePx: number): boolean =>
-    sizeFactor * sumScaledBytes(images, edgePx) <= availableBytes;
+  const fitsBudget = (edgePx: number): boolean => predictBytes(edgePx) <= availableBytes;
   return edgeStepsPx.find((edgePx) => edgePx <= maxEdgePx && fitsBudget(edgePx)) ?? minEdgePx;
 }
 
@@ -87,33 +85,6 @@ function selectSamples(images: readonly MeasuredImage[]): MeasuredImage[] {
   return sortedImages.filter((_, index) => sampleIndexes.includes(index));
 }
 
-async function readImage(context: PlatformContext, image: SourceImage): Promise<EmbeddedImage> {
-  const base64 = await context.platform.fileSystem.readBase64(image.path);
-  const sizeBytes = Math.floor(base64.length * 0.75);
-  return { base64, sizeBytes, width: image.width, height: image.height };
-}
-
-async function encodeImage(
-  context: PlatformContext,
-  image: MeasuredImage,
-  edgePx: number,
-  workDirectoryPath: FilePath,
-): Promise<EmbeddedImage> {
-  const { fileSystem, imageEncoder, crypto } = context.platform;
-  const targetPath = joinPath(workDirectoryPath, `${crypto.createUuid()}.jpg`);
-  try {
-    const size = await imageEncoder.encodeJpeg({
-      source: image.path,
-      targetPath,
-      maxEdgePx: edgePx,
-      quality: reducedQuality,
-    });
-    return await readImage(context, { ...size, path: targetPath });
-  } finally {
-    await fileSystem.deleteEntry(targetPath);
-  }
-}
-
 async function measureImages(
   context: PlatformContext,
   sources: readonly SourceImage[],
@@ -121,11 +92,12 @@ async function measureImages(
 ): Promise<Pick<ReductionPlan, 'images' | 'missingPaths'>> {
   const images: MeasuredImage[] = [];
   const missingPaths: FilePath[] = [];
-  for (const [index, { path, width, height }] of sources.entries()) {
-    if (index % 50 === 0) await reportProgress(options, 0);
-    const sizeBytes = await readIntactImageSize(context, path);
-    if (sizeBytes !== null) images.push({ path, width, height, sizeBytes });
-    else missingPaths.push(path);
+  const paths = sources.map(({ path }) => path);
+  const sizesByPath = await readIntactImageSizes(context, paths, options);
+  for (const { path, width, height } of sources) {
+    const sizeBytes = sizesByPath.get(path);
+    if (sizeBytes === undefined) missingPaths.push(path);
+    else images.push({ path, width, height, sizeBytes });
   }
   return { images, missingPaths };
 }
@@ -136,7 +108,7 @@ export async function planPhotoReduction(
   request: ReductionRequest,
   options: JobOptions = {},
 ): Promise<ReductionPlan> {
-  const { budgetBytes, maxEdgePx = maxPhotoEdgePx, workDirectoryPath } = request;
+  const { budgetBytes, maxEdgePx = maxPhotoEdgePx } = request;
   const { images, missingPaths } = await measureImages(context, request.images, options);
   const originalBytes = getTotalBytes(images);
   const createPlan = (edgePx: number | null, estimatedBytes: number): ReductionPlan => ({
@@ -148,7 +120,7 @@ export async function planPhotoReduction(
     originalBytes,
   });
 
-  const hasOversizedImage = images.some(({ width, height }) => Math.max(width, height) > maxEdgePx);
+  const hasOversizedImage = images.some((image) => isOversized(image, maxEdgePx));
   const fitsUnchanged = originalBytes <= budgetBytes && !hasOversizedImage;
   if (fitsUnchanged || images.length === 0) return createPlan(null, originalBytes);
 
@@ -160,47 +132,58 @@ export async function planPhotoReduction(
     let sampleBytes = 0;
     for (const sample of samples) {
       throwIfCancelled(options);
-      sampleBytes += (await encodeImage(context, sample, edgePx, workDirectoryPath)).sizeBytes;
+      sampleBytes += (await getReducedCopy(context, sample.path, edgePx)).sizeBytes;
     }
     await reportProgress(options, 1 - 0.5 ** attemptCount);
     const sizeFactor = sampleBytes / sumScaledBytes(samples, edgePx);
-    const nextEdgePx = selectEdge(images, edgePx, sizeFactor, budgetBytes * usableBudgetFraction);
-    if (nextEdgePx >= edgePx) {
-      return createPlan(edgePx, Math.ceil(sizeFactor * sumScaledBytes(images, edgePx)));
-    }
+    const predictBytes = (stepPx: number): number => sizeFactor * sumScaledBytes(images, stepPx);
+    const nextEdgePx = selectEdge(edgePx, predictBytes, budgetBytes * usableBudgetFraction);
+    if (nextEdgePx >= edgePx) return createPlan(edgePx, Math.ceil(predictBytes(edgePx)));
     edgePx = nextEdgePx;
   }
 }
 
 /**
- * Returns a reader for one pass over the plan's images, in any order, one at a time. If the images
- * come out larger than estimated, the reader lowers the size of the remaining ones.
+ * Returns a selector for one pass over the plan's images, in any order, one at a time. If the images
+ * come out larger than estimated, the selector lowers the size of the remaining ones.
  */
-export function createImageReader(
-  context: PlatformContext,
-  plan: ReductionPlan,
-  workDirectoryPath: FilePath,
-): ImageReader {
+export function createImageSelector(context: PlatformContext, plan: ReductionPlan): ImageSelector {
   const imagesByPath = new Map(plan.images.map((image) => [image.path, image]));
-  const unreadImages = new Set(plan.images);
+  const remainingScaledBytesByEdge = new Map(
+    edgeStepsPx.map((stepPx) => [stepPx, sumScaledBytes(plan.images, stepPx)]),
+  );
   let availableBytes = plan.budgetBytes * usableBudgetFraction;
   // The plan's estimate starts both totals with the weight of its samples.
   const sampleFraction = sampleCount / plan.images.length;
   let observedBytes = plan.estimatedBytes * sampleFraction;
   let observedScaledBytes = sumScaledBytes(plan.images, plan.edgePx ?? 0) * sampleFraction;
+  const predictBytes = (stepPx: number): number =>
+    (observedBytes / observedScaledBytes) * (remainingScaledBytesByEdge.get(stepPx) ?? 0);
 
   return async (path) => {
     const image = imagesByPath.get(path);
     if (!image) return null;
-    if (plan.edgePx === null) return readImage(context, image);
+    if (plan.edgePx === null) return image;
 
-    const sizeFactor = observedBytes / observedScaledBytes;
-    const edgePx = selectEdge([...unreadImages], plan.edgePx, sizeFactor, availableBytes);
-    const embeddedImage = await encodeImage(context, image, edgePx, workDirectoryPath);
-    unreadImages.delete(image);
-    availableBytes -= embeddedImage.sizeBytes;
-    observedBytes = observedBytes * observationDecay + embeddedImage.sizeBytes;
+    const edgePx = selectEdge(plan.edgePx, predictBytes, availableBytes);
+    const copy = await getReducedCopy(context, path, edgePx);
+    for (const [stepPx, scaledBytes] of remainingScaledBytesByEdge) {
+      remainingScaledBytesByEdge.set(stepPx, scaledBytes - sumScaledBytes([image], stepPx));
+    }
+    availableBytes -= copy.sizeBytes;
+    observedBytes = observedBytes * observationDecay + copy.sizeBytes;
     observedScaledBytes = observedScaledBytes * observationDecay + sumScaledBytes([image], edgePx);
-    return embeddedImage;
+    return copy;
+  };
+}
+
+export function createImageReader(context: PlatformContext, plan: ReductionPlan): ImageReader {
+  const selectImage = createImageSelector(context, plan);
+  return async (path) => {
+    const file = await selectImage(path);
+    if (!file) return null;
+    const { width, height, sizeBytes } = file;
+    const base64 = await context.platform.fileSystem.readBase64(file.path);
+    return { width, height, sizeBytes, base64 };
   };
 }
