@@ -3,10 +3,10 @@ import { sortByOrder } from '../domain/record-list';
 import { auditProfileSchema, type Audit, type AuditProfile } from '../domain/records/audit';
 import type { Severity } from '../domain/records/severity';
 import type { Database } from '../platform/database';
+import type { RowSelection } from './load-records';
 import { selectRecords } from './row-codec';
 import { selectSettings, selectSeverities } from './settings-records';
 import type { Storage } from './storage';
-import type { RowSelection } from './table-persister';
 import { auditChildTableNames } from './tables';
 import { runWriteTransaction, createIdSelection, type WriteScope } from './write-transaction';
 

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { recordLimits, type AuditData } from '../domain/audit-data';
 import type { Database } from '../platform/database';
 import { getScopedAudit, setScopedAudits } from './audit-records';
+import type { RowSelection } from './load-records';
 import { selectAll, selectOne } from './sql';
 import type { Storage } from './storage';
-import type { RowSelection } from './table-persister';
 import type { TableName } from './tables';
 import { runWriteTransaction, createIdSelection } from './write-transaction';
 

@@ -1,15 +1,13 @@
-import type { Table, Tables } from 'tinybase/store';
+import type { Tables } from 'tinybase/store';
 
-import { groupRecords, splitIntoBatches } from '../domain/record-list';
+import { splitIntoBatches } from '../domain/record-list';
 import type { Database } from '../platform/database';
 import { encodeRecord } from './row-codec';
 import { runSqlTransaction } from './sql';
-import { saveTables, type RowSelection } from './table-persister';
+import { saveTables, type RowKey } from './table-persister';
 import type { RecordByTable, TableName } from './tables';
 
-export interface RecordChange {
-  tableName: TableName;
-  id: string;
+export interface RecordChange extends RowKey {
   /** Null deletes the row. */
   record: RecordByTable[TableName] | null;
 }
@@ -17,31 +15,21 @@ export interface RecordChange {
 /** A TinyBase store takes about 2 KB for each cell that it sets, and sets them synchronously. */
 const changesPerBatch = 25;
 
-function encodeTable(changes: readonly RecordChange[]): Table {
-  const table: Table = {};
+function encodeTables(changes: readonly RecordChange[]): Tables {
+  const tables: Tables = {};
   for (const { tableName, id, record } of changes) {
     if (record === null) continue;
     const { id: _rowId, ...cells } = encodeRecord(tableName, record);
-    table[id] = cells;
+    (tables[tableName] ??= {})[id] = cells;
   }
-  return table;
-}
-
-function saveBatch(database: Database, changes: readonly RecordChange[]): Promise<void> {
-  const selections: RowSelection[] = [];
-  const tables: Tables = {};
-  for (const [tableName, tableChanges] of groupRecords(changes, (change) => change.tableName)) {
-    selections.push({ tableName, column: 'id', ids: tableChanges.map(({ id }) => id) });
-    if (tableChanges.some(({ record }) => record)) tables[tableName] = encodeTable(tableChanges);
-  }
-  return saveTables(database, selections, tables);
+  return tables;
 }
 
 /** Saves `changes` in one SQL transaction. Memory and blocking time are those of one batch. */
 export function saveChanges(database: Database, changes: readonly RecordChange[]): Promise<void> {
   return runSqlTransaction(database, async () => {
     for (const batch of splitIntoBatches(changes, changesPerBatch)) {
-      await saveBatch(database, batch);
+      await saveTables(database, batch, encodeTables(batch));
     }
   });
 }

@@ -3,22 +3,29 @@ import type { DpcTabular } from 'tinybase/persisters';
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
 import { createStore, type Store, type Tables } from 'tinybase/store';
 
+import { groupRecords } from '../domain/record-list';
 import type { Database, SqlRow, SqlValue } from '../platform/database';
 import type { TableName } from './tables';
 
-/** The rows of one table in which `column` has one of `ids`. Without `column`, all rows. */
-export interface RowSelection {
+export interface RowKey {
   tableName: TableName;
-  column?: 'id' | 'auditId';
-  ids?: readonly string[];
+  id: string;
 }
 
+type Condition = `$tableName${string}`;
+
 /** The persister takes its condition as SQL text without parameters. */
-function toCondition({ column, ids = [] }: RowSelection): `${string}$tableName${string}` {
-  if (!column) return '$tableName.id IS NOT NULL';
+function toCondition(ids: readonly string[]): Condition {
   const invalidId = ids.find((id) => !/^[\w:-]+$/.test(id));
   if (invalidId !== undefined) throw new Error(`id ${JSON.stringify(invalidId)} is not valid`);
-  return `$tableName.${column} IN (${ids.map((id) => `'${id}'`).join(',')})`;
+  return `$tableName.id IN (${ids.map((id) => `'${id}'`).join(',')})`;
+}
+
+function createConditions(keys: readonly RowKey[]): [TableName, Condition][] {
+  return [...groupRecords(keys, ({ tableName }) => tableName)].map(([tableName, tableKeys]) => [
+    tableName,
+    toCondition(tableKeys.map(({ id }) => id)),
+  ]);
 }
 
 const transactionStatements = ['BEGIN', 'END', 'ROLLBACK'];
@@ -80,16 +87,13 @@ function rejectInvalidCells(store: Store): () => void {
   };
 }
 
-export async function loadTables(
-  database: Database,
-  selections: readonly RowSelection[],
-): Promise<Tables> {
+export async function loadTables(database: Database, keys: readonly RowKey[]): Promise<Tables> {
   const store = createStore();
   const assertValidCells = rejectInvalidCells(store);
   const load = Object.fromEntries(
-    selections.map((selection) => [
-      selection.tableName,
-      { tableId: selection.tableName, rowIdColumnName: 'id', condition: toCondition(selection) },
+    createConditions(keys).map(([tableName, condition]) => [
+      tableName,
+      { tableId: tableName, rowIdColumnName: 'id', condition },
     ]),
   );
   await runPersister(database, store, 'load', { load });
@@ -97,10 +101,10 @@ export async function loadTables(
   return store.getTables();
 }
 
-/** Upserts the rows of `tables` and deletes the other selected rows. Needs an open transaction. */
+/** Upserts the rows of `tables` and deletes the other rows of `keys`. Needs an open transaction. */
 export async function saveTables(
   database: Database,
-  selections: readonly RowSelection[],
+  keys: readonly RowKey[],
   tables: Tables,
 ): Promise<void> {
   const store = createStore();
@@ -108,9 +112,9 @@ export async function saveTables(
   store.setTables(tables);
   assertValidCells();
   const save = Object.fromEntries(
-    selections.map((selection) => [
-      selection.tableName,
-      { tableName: selection.tableName, rowIdColumnName: 'id', condition: toCondition(selection) },
+    createConditions(keys).map(([tableName, condition]) => [
+      tableName,
+      { tableName, rowIdColumnName: 'id', condition },
     ]),
   );
   await runPersister(database, store, 'save', { save });

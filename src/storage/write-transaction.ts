@@ -1,11 +1,8 @@
-import type { Tables } from 'tinybase/store';
-
 import { indexById } from '../domain/record-list';
 import type { Database } from '../platform/database';
-import { decodeRow } from './row-codec';
+import { loadRecords, type RecordsByTable, type RowSelection } from './load-records';
 import { saveChanges, type RecordChange } from './save-changes';
 import type { Storage } from './storage';
-import { loadTables, type RowSelection } from './table-persister';
 import type { RecordByTable, TableName } from './tables';
 
 /** The records that a write loaded, and the means to replace them. */
@@ -38,20 +35,12 @@ function diffRecords<Name extends TableName>(
 }
 
 function createWriteScope(
-  loadedTables: Tables,
+  recordsByTable: RecordsByTable,
   changesByTable: Map<TableName, RecordChange[]>,
 ): WriteScope {
-  const recordsByTable: { [Name in TableName]?: RecordByTable[Name][] } = {};
-
   function getRecords<Name extends TableName>(tableName: Name): RecordByTable[Name][] {
-    const cache: { [Key in Name]?: RecordByTable[Key][] } = recordsByTable;
-    const records =
-      cache[tableName] ??
-      Object.entries(loadedTables[tableName] ?? {}).map(([id, cells]) =>
-        decodeRow(tableName, { ...cells, id }),
-      );
-    cache[tableName] = records;
-    return records;
+    const recordsOfTable: RecordsByTable<Name> = recordsByTable;
+    return recordsOfTable[tableName] ?? [];
   }
 
   return {
@@ -74,11 +63,11 @@ export async function runWriteTransaction<T>(
 ): Promise<T> {
   const { result, changes } = await storage.runExclusive(async (database) => {
     const changesByTable = new Map<TableName, RecordChange[]>();
-    const loadedTables = await loadTables(
+    const recordsByTable = await loadRecords(
       database,
       typeof selections === 'function' ? await selections(database) : selections,
     );
-    const result = applyChange(createWriteScope(loadedTables, changesByTable));
+    const result = applyChange(createWriteScope(recordsByTable, changesByTable));
     const changes = [...changesByTable.values()].flat();
     if (changes.length > 0) await saveChanges(database, changes);
     return { result, changes };

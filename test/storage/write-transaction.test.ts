@@ -95,6 +95,17 @@ it('saves 2,000 photos in one transaction', async () => {
   expect((await getAuditDetails(phone.context, auditId)).photos).toHaveLength(2000);
 });
 
+it('loads the records of a long audit in the order of their insertion', async () => {
+  const phone = await startServices();
+  const auditId = await seedAudit(phone);
+  const photos = Array.from({ length: 450 }, () => buildPhoto({ auditId }));
+  await changeAudit(phone.context, auditId, (data) => ({ ...data, photos }));
+
+  const loadedData = await changeAudit(phone.context, auditId, (data) => data);
+
+  expect(loadedData.photos).toEqual(photos);
+});
+
 it('commits no batch of a long write if its last record is invalid', async () => {
   const phone = await startServices();
   const auditId = await seedAudit(phone);
@@ -123,7 +134,7 @@ it('rejects an id that is not safe as SQL text', async () => {
 
   await expect(
     context.storage.runExclusive((database) =>
-      loadTables(database, [{ tableName: 'audits', column: 'id', ids: ["' OR 1=1 --"] }]),
+      loadTables(database, [{ tableName: 'audits', id: "' OR 1=1 --" }]),
     ),
   ).rejects.toThrow('is not valid');
 });
