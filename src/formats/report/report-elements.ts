@@ -1,16 +1,18 @@
 import { getStatusLabel } from '../../domain/audit-status';
-import { findingStateLabels, getFindingState, type FindingState } from '../../domain/finding-state';
-import type { Audit, AuditStatus } from '../../domain/records/audit';
+import { findingStateLabels, getFindingState } from '../../domain/finding-state';
+import type { Audit } from '../../domain/records/audit';
 import type { Finding } from '../../domain/records/finding';
 import type { SeverityLevel } from '../../domain/records/severity';
+import { findingStateStyles, getStatusStyle, type StatusStyle } from '../../domain/status-styles';
 import { html, renderText, type Html } from './html';
 
 const circlePath = 'M2 12a10 10 0 1 0 20 0a10 10 0 1 0-20 0';
 
 /** Stroked paths on a 24-unit grid. */
-const iconPaths = {
-  circle: circlePath,
-  check: `${circlePath}M8 12l3 3l5-6`,
+const iconPaths: Record<StatusStyle['icon'], string> = {
+  'circle-dashed': circlePath,
+  signature: 'M2 16C8 14 11 3 8 3S6 18 10 16s3-5 4-5s0 4 2 4s3-2 6-2M2 21h20',
+  'circle-check': `${circlePath}M8 12l3 3l5-6`,
   ban: `${circlePath}M5 5l14 14`,
   flag: 'M5 22V3h15l-3 6l3 6H5',
   repeat: 'M4 11V6h16l-4-4M20 13v5H4l4 4',
@@ -20,40 +22,18 @@ const iconPaths = {
   eye: 'M2 12q10-14 20 0q-10 14-20 0M9.5 12a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0-5 0',
 };
 
-interface ChipStyle {
-  icon: keyof typeof iconPaths;
-  tone: 'neutral' | 'info' | 'warning' | 'success';
-}
-
-const statusStyles: Record<AuditStatus, ChipStyle> = {
-  draft: { icon: 'pencil', tone: 'neutral' },
-  signed: { icon: 'check', tone: 'info' },
-  sent: { icon: 'send', tone: 'info' },
-  responded: { icon: 'inbox', tone: 'warning' },
-  in_review: { icon: 'eye', tone: 'warning' },
-  closed: { icon: 'check', tone: 'success' },
-};
-
-const stateStyles: Record<FindingState, ChipStyle> = {
-  open: { icon: 'circle', tone: 'neutral' },
-  flagged: { icon: 'flag', tone: 'warning' },
-  approved: { icon: 'check', tone: 'success' },
-  withdrawn: { icon: 'ban', tone: 'neutral' },
-  superseded: { icon: 'repeat', tone: 'neutral' },
-};
-
-function renderChip(label: string, { icon, tone }: ChipStyle): Html {
+function renderChip(label: string, { icon, tone }: StatusStyle): Html {
   const svg = html`<svg viewBox="0 0 24 24"><path d="${iconPaths[icon]}" /></svg>`;
   return html`<span class="chip ${tone}">${svg}${label}</span>`;
 }
 
 export function renderStatusChip(audit: Audit): Html {
-  return renderChip(getStatusLabel(audit), statusStyles[audit.status]);
+  return renderChip(getStatusLabel(audit), getStatusStyle(audit));
 }
 
 export function renderStateChip(finding: Finding): Html {
   const state = getFindingState(finding);
-  return renderChip(findingStateLabels[state], stateStyles[state]);
+  return renderChip(findingStateLabels[state], findingStateStyles[state]);
 }
 
 export function getSeverityClass({ index, count }: SeverityLevel): string {

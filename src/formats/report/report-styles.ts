@@ -90,6 +90,7 @@ header .chip { margin-left: auto; }
 .neutral { color: #36414F; background: #E7EBF0; }
 .info { color: #0A428C; background: #E2EDFC; }
 .warning, .draft-notice { color: #6B3D00; background: #FFEFCF; }
+.danger { color: ${colors.alert}; background: #FDE8E6; }
 .success { color: #0B5231; background: #DFF4E7; }
 
 .severity { display: inline-flex; align-items: center; gap: 4pt; vertical-align: top; }

@@ -47,6 +47,12 @@ it("omits this device's logo from a received audit", async () => {
   );
 });
 
+it("marks a received audit's status in the tone of its own label", async () => {
+  const audit = buildAudit({ origin: 'received', status: 'in_review' });
+
+  expect(await renderHtml({ audit })).toMatch(/class="chip danger">.*?Needs more work/);
+});
+
 it('uses the custom finding label', async () => {
   const profile = buildProfile({ findingLabelPlural: 'Hazards' });
 
