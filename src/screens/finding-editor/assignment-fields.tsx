@@ -63,6 +63,7 @@ function ToggleRow({ form, isExpanded, onToggle }: ToggleRowProps): ReactElement
   const [siteArea, assigneeName, requiredAction] = useWatch({
     control: form.control,
     name: ['siteArea', 'assigneeName', 'requiredAction'],
+    disabled: isExpanded,
   });
   const summary = joinDetails([
     siteArea,
@@ -89,7 +90,6 @@ interface NameFieldProps extends FindingFieldProps {
 }
 
 function NameField({ form, name, label, choices }: NameFieldProps): ReactElement {
-  const value = useWatch({ control: form.control, name });
   return (
     <Stack gap="sm">
       <FormTextField
@@ -100,20 +100,31 @@ function NameField({ form, name, label, choices }: NameFieldProps): ReactElement
         autoCapitalize={name === 'assigneeName' ? 'words' : 'sentences'}
         enterKeyHint="done"
       />
-      {choices.length > 0 && (
-        <ChipRow>
-          {choices.map((choice) => (
-            <ChoiceTile
-              key={choice}
-              label={choice}
-              isSelected={choice === value}
-              onPress={() => form.setValue(name, choice)}
-              style={styles.choice}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {/* The key computes the selected choice again when the choices change. */}
+      <NameChoices key={choices.join()} form={form} name={name} choices={choices} />
     </Stack>
+  );
+}
+
+function NameChoices({ form, name, choices }: Omit<NameFieldProps, 'label'>): ReactElement | null {
+  const selectedChoice = useWatch({
+    control: form.control,
+    name,
+    compute: (value) => choices.find((choice) => choice === value) ?? null,
+  });
+  if (choices.length === 0) return null;
+  return (
+    <ChipRow>
+      {choices.map((choice) => (
+        <ChoiceTile
+          key={choice}
+          label={choice}
+          isSelected={choice === selectedChoice}
+          onPress={() => form.setValue(name, choice)}
+          style={styles.choice}
+        />
+      ))}
+    </ChipRow>
   );
 }
 
