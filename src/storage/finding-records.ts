@@ -74,8 +74,9 @@ async function selectFindingRows(
 
 /**
  * Like `writeAudits`, but loads only the audit's own row and the finding with its responses,
- * reviews and photos. Returns false, and changes nothing, if the audit is missing, or if the result
- * changes its status or exceeds a limit. Those cases involve the other findings.
+ * reviews and photos; for a new finding, the findings that it follows. Returns false, and changes
+ * nothing, if the audit is missing, or if the result changes its status or exceeds a limit. Those
+ * cases involve the other findings.
  */
 export function writeFinding(
   storage: Storage,

@@ -5,6 +5,7 @@ import { getAuditDetails } from '../../src/services/audits/change-audit';
 import { deleteAudit } from '../../src/services/audits/delete-audit';
 import { signAudit } from '../../src/services/audits/sign-audit';
 import { saveDraft } from '../../src/services/drafts/save-draft';
+import { reorderFindings } from '../../src/services/findings/reorder-findings';
 import { saveFinding } from '../../src/services/findings/save-finding';
 import { annotatePhoto } from '../../src/services/photos/annotate-photo';
 import { saveResponse } from '../../src/services/responses/save-response';
@@ -46,6 +47,29 @@ describeFaultSweep('saving a finding with a replaced photo in a signed audit', a
   return {
     snapshot: await createSnapshot(auditor),
     runOperation: ({ context }) => saveFinding(context, auditId, { input, photos }),
+  };
+});
+
+describeFaultSweep('saving a new finding', async () => {
+  const original = await startServices();
+  const auditId = await seedAudit(original);
+  await seedFinding(original, auditId);
+  const input = buildFindingInput();
+  const photos = await seedPhotoDraft(original, { kind: 'finding', auditId, recordId: input.id });
+  return {
+    snapshot: await createSnapshot(original),
+    runOperation: ({ context }) => saveFinding(context, auditId, { input, photos }),
+  };
+});
+
+describeFaultSweep('reordering more findings than one batch saves', async () => {
+  const original = await startServices();
+  const auditId = await seedAudit(original);
+  const reversedIds: string[] = [];
+  while (reversedIds.length < 30) reversedIds.unshift(await seedFinding(original, auditId));
+  return {
+    snapshot: await createSnapshot(original),
+    runOperation: ({ context }) => reorderFindings(context, auditId, reversedIds),
   };
 });
 

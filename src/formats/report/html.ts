@@ -18,7 +18,7 @@ function toMarkup(value: HtmlValue): string {
   if (value === null || value === false) return '';
   if (typeof value === 'string' || typeof value === 'number') return escapeHtml(String(value));
   if ('markup' in value) return value.markup;
-  // `join` would copy each photo's base64 again at every level of nesting.
+  // Unlike `join`, concatenation lets the engine avoid copying each photo's base64 once more.
   return value.reduce<string>((markup, element) => markup + toMarkup(element), '');
 }
 

@@ -87,8 +87,8 @@ export async function changeAudit(
 
 /**
  * Like `changeAudit`, for a change to one finding or its responses, reviews and photos. To keep a
- * save fast in a long audit, `applyChange` first receives only those records. It is called again
- * with the whole audit if that is not enough; see `writeFinding`.
+ * save fast in a long audit, `applyChange` first receives only the records that `writeFinding`
+ * loads. It is called again with the whole audit if that is not enough.
  */
 export async function changeFinding(
   context: ServiceContext,

@@ -1,4 +1,3 @@
-import type { AuditDetails } from '../../domain/audit-data';
 import { toTimestamp } from '../../domain/calendar-date';
 import type { FilePath } from '../../domain/file-path';
 import { createReport, type Report } from '../../formats/report/report';
@@ -20,7 +19,8 @@ export interface ExportedReport extends ReportEstimate {
   subject: string;
 }
 
-export async function readReport(context: ServiceContext, details: AuditDetails): Promise<Report> {
+export async function readReport(context: ServiceContext, auditId: string): Promise<Report> {
+  const details = await getAuditDetails(context, auditId);
   const settings = await readSettings(context.storage);
   return createReport(details, settings, toTimestamp(context.platform.clock.getEpochMs()));
 }
@@ -30,7 +30,7 @@ async function planExport(
   auditId: string,
   options: JobOptions,
 ): Promise<ReportPlan> {
-  const report = await readReport(context, await getAuditDetails(context, auditId));
+  const report = await readReport(context, auditId);
   const plan = await planReport(context.platform, report, options);
   await assertFreeSpace(context, plan.estimate.sizeBytes + freeSpaceMarginBytes);
   return plan;

@@ -1,7 +1,7 @@
 import type { AuditDetails } from '../../domain/audit-data';
-import { backupReserveBytes } from '../../domain/backup-rules';
 import { CancelledError } from '../../domain/errors';
 import { reportProgress, type JobOptions } from '../files/job-progress';
+import { canKeepReducedCopies } from '../files/reduced-copies';
 import { createImageSelector, isOversized } from '../photos/photo-reduction';
 import type { ServiceContext } from '../service-context';
 import { readReport } from './export-report';
@@ -14,17 +14,17 @@ export function needsReportPreparation({ audit, photos }: AuditDetails): boolean
 }
 
 /**
- * Writes the reduced copies that the report of `details` will embed, so that its export only has
- * to print. Resolves early if it is cancelled, and leaves the space for a day's photos free.
+ * Writes the reduced copies that the report of `auditId` will embed, so that its export only has
+ * to print. Resolves early if it is cancelled or space is short.
  */
 export async function prepareReportPhotos(
   context: ServiceContext,
-  details: AuditDetails,
+  auditId: string,
   options: JobOptions = {},
 ): Promise<void> {
-  if ((await context.platform.fileSystem.getFreeBytes()) < backupReserveBytes) return;
+  if (!(await canKeepReducedCopies(context))) return;
   try {
-    const report = await readReport(context, details);
+    const report = await readReport(context, auditId);
     const { reduction } = await planReport(context.platform, report, options);
     const selectImage = createImageSelector(context, reduction);
     for (const [index, { path }] of reduction.images.entries()) {

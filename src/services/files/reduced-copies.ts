@@ -1,15 +1,16 @@
+import { backupReserveBytes } from '../../domain/backup-rules';
 import { getFileName, joinPath, type FilePath } from '../../domain/file-path';
 import { readJpegSize } from '../../formats/bundle/image-data';
 import type { ImageSize } from '../../platform/images';
 import { getResourceMutex } from '../resource-mutex';
-import type { PlatformContext } from '../service-context';
+import type { PlatformContext, ServiceContext } from '../service-context';
 import { hasImageMarkers } from './intact-image-sizes';
 
 /**
  * Holds one directory for each stored image, with one JPEG for each long edge. Stored images are
  * immutable, so a copy is never stale. Any of it can be deleted, by the system too.
  */
-export const reducedCopyDirectoryPath: FilePath = 'cache/reduced';
+const reducedCopyDirectoryPath: FilePath = 'cache/reduced';
 
 const reducedQuality = 0.6;
 /** The copies for about eight long reports. */
@@ -36,9 +37,20 @@ export function deleteAllReducedCopies({ platform }: PlatformContext): Promise<v
   return platform.fileSystem.deleteEntry(reducedCopyDirectoryPath);
 }
 
-export async function deleteExcessReducedCopies(context: PlatformContext): Promise<void> {
-  const totalBytes = await context.platform.fileSystem.getDirectorySize(reducedCopyDirectoryPath);
-  if (totalBytes > maxTotalBytes) await deleteAllReducedCopies(context);
+/** False if the copies would take the space that is reserved for a day's photos. */
+export async function canKeepReducedCopies({ platform }: PlatformContext): Promise<boolean> {
+  return (await platform.fileSystem.getFreeBytes()) >= backupReserveBytes;
+}
+
+/** Deletes nothing while a file job runs, because the job may be reading a copy. */
+export function deleteExcessReducedCopies(context: ServiceContext): Promise<void> {
+  const { fileJobs, platform } = context;
+  return fileJobs.cleanupMutex.runExclusive(async () => {
+    if (fileJobs.activeCount > 0) return;
+    const totalBytes = await platform.fileSystem.getDirectorySize(reducedCopyDirectoryPath);
+    if (totalBytes <= maxTotalBytes && (await canKeepReducedCopies(context))) return;
+    await deleteAllReducedCopies(context);
+  });
 }
 
 /** A copy is small, so one read of all of it is faster than separate reads of its two ends. */
@@ -70,6 +82,9 @@ async function writeCopy(
       quality: reducedQuality,
     });
     return { ...size, path, sizeBytes: (await fileSystem.getFileSize(path)) ?? 0 };
+  } catch (error) {
+    await fileSystem.deleteEntry(path);
+    throw error;
   } finally {
     const isImageDeleted = (await fileSystem.getFileSize(imagePath)) === null;
     if (isImageDeleted) await deleteReducedCopies(context, imagePath);

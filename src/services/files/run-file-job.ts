@@ -1,8 +1,6 @@
-import { LowStorageError } from '../../domain/errors';
 import { joinPath, type FilePath } from '../../domain/file-path';
 import type { ServiceContext } from '../service-context';
 import { classifyWriteError } from './free-space';
-import { deleteAllReducedCopies } from './reduced-copies';
 
 const jobsDirectoryPath: FilePath = 'cache/jobs';
 
@@ -28,7 +26,6 @@ export async function runFileJob<T>(
   } catch (error) {
     const classifiedError = await classifyWriteError(context, error);
     await fileSystem.deleteEntry(workDirectoryPath);
-    if (classifiedError instanceof LowStorageError) await deleteAllReducedCopies(context);
     throw classifiedError;
   } finally {
     context.fileJobs.activeCount -= 1;

@@ -4,7 +4,12 @@ import { maxPhotoEdgePx } from '../../domain/limits';
 import type { ImageSize } from '../../platform/images';
 import { reportProgress, throwIfCancelled, type JobOptions } from '../files/job-progress';
 import { readIntactImageSizes } from '../files/intact-image-sizes';
-import { getReducedCopy, type MeasuredImage } from '../files/reduced-copies';
+import {
+  canKeepReducedCopies,
+  deleteReducedCopies,
+  getReducedCopy,
+  type MeasuredImage,
+} from '../files/reduced-copies';
 import type { PlatformContext } from '../service-context';
 
 /** The largest attachment that stays below common mail limits after MIME encoding. */
@@ -177,13 +182,17 @@ export function createImageSelector(context: PlatformContext, plan: ReductionPla
   };
 }
 
+/** If space is short, the reader deletes each image's copies, so an export needs only its own size. */
 export function createImageReader(context: PlatformContext, plan: ReductionPlan): ImageReader {
   const selectImage = createImageSelector(context, plan);
+  let keepsCopies: boolean | undefined;
   return async (path) => {
     const file = await selectImage(path);
     if (!file) return null;
     const { width, height, sizeBytes } = file;
     const base64 = await context.platform.fileSystem.readBase64(file.path);
+    keepsCopies ??= await canKeepReducedCopies(context);
+    if (!keepsCopies) await deleteReducedCopies(context, path);
     return { width, height, sizeBytes, base64 };
   };
 }

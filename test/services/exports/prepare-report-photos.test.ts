@@ -1,4 +1,3 @@
-import { getAuditDetails } from '../../../src/services/audits/change-audit';
 import { exportReport } from '../../../src/services/exports/export-report';
 import {
   needsReportPreparation,
@@ -11,12 +10,12 @@ import { startServices } from '../../support/seed-records';
 async function startWithPhotos() {
   const phone = await startServices();
   const auditId = await seedAuditWithLargePhotos(phone, 6);
-  return { ...phone, auditId, details: await getAuditDetails(phone.context, auditId) };
+  return { ...phone, auditId };
 }
 
 it('leaves the export no photo to encode', async () => {
-  const { context, auditId, details } = await startWithPhotos();
-  await prepareReportPhotos(context, details);
+  const { context, auditId } = await startWithPhotos();
+  await prepareReportPhotos(context, auditId);
   const encodeJpeg = jest.spyOn(context.platform.imageEncoder, 'encodeJpeg');
 
   await exportReport(context, auditId);
@@ -25,28 +24,28 @@ it('leaves the export no photo to encode', async () => {
 });
 
 it('does not change the report', async () => {
-  const { device, context, auditId, details } = await startWithPhotos();
+  const { device, context, auditId } = await startWithPhotos();
   await exportReport(context, auditId);
   await device.fileSystem.deleteEntry('cache/reduced');
 
-  await Promise.all([prepareReportPhotos(context, details), exportReport(context, auditId)]);
+  await Promise.all([prepareReportPhotos(context, auditId), exportReport(context, auditId)]);
 
   expect(device.printJobs[1].html).toBe(device.printJobs[0].html);
 });
 
 it('writes nothing if less than 500 MB is free', async () => {
-  const { device, context, details } = await startWithPhotos();
+  const { device, context, auditId } = await startWithPhotos();
   device.fileSystem.setFreeBytes(499_000_000);
 
-  await prepareReportPhotos(context, details);
+  await prepareReportPhotos(context, auditId);
 
   expect(device.fileSystem.listFiles('cache')).toEqual([]);
 });
 
 it('resolves without writing if it is cancelled', async () => {
-  const { device, context, details } = await startWithPhotos();
+  const { device, context, auditId } = await startWithPhotos();
 
-  await prepareReportPhotos(context, details, { signal: AbortSignal.abort() });
+  await prepareReportPhotos(context, auditId, { signal: AbortSignal.abort() });
 
   expect(device.fileSystem.listFiles('cache')).toEqual([]);
 });
