@@ -55,13 +55,16 @@ function createSnapshot(sqlJs: SqlJsStatic, connection: SqlJsDatabase): Uint8Arr
   }
 }
 
-/** Runs on every close, where `every` with a callback would take longer than SQLite's own work. */
+/** Runs on every close, where comparing byte by byte would take longer than SQLite's own work. */
 function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
   if (left.length !== right.length) return false;
-  for (let index = 0; index < left.length; index += 1) {
-    if (left[index] !== right[index]) return false;
+  const leftView = new DataView(left.buffer, left.byteOffset);
+  const rightView = new DataView(right.buffer, right.byteOffset);
+  const wordByteCount = left.length - (left.length % 4);
+  for (let offset = 0; offset < wordByteCount; offset += 4) {
+    if (leftView.getInt32(offset) !== rightView.getInt32(offset)) return false;
   }
-  return true;
+  return left.subarray(wordByteCount).every((byte, index) => byte === right[wordByteCount + index]);
 }
 
 async function openDatabase(

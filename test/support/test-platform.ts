@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID, subtle } from 'node:crypto';
 
 import { createZipArchiver } from '../../dev/stand-ins/zip-archiver';
 import { getFileName } from '../../src/domain/file-path';
@@ -9,6 +9,18 @@ import type { ProcessStorage } from './process-storage';
 import type { PhotoPickerAnswer } from './system-ui';
 import type { TestDevice } from './test-device';
 import { convertToJpeg, createTestImage } from './test-images';
+
+const jpegsByKey = new Map<string, Awaited<ReturnType<typeof convertToJpeg>>>();
+
+/** Fault sweeps and large bundles encode the same few images hundreds of times. */
+async function getCachedJpeg(source: Uint8Array, maxEdgePx: number, quality: number) {
+  // The asynchronous digest makes a cache hit yield to the event loop, as an encoder does.
+  const digest = Buffer.from(await subtle.digest('SHA-1', source)).toString('hex');
+  const key = `${digest}:${maxEdgePx}:${quality}`;
+  const jpeg = jpegsByKey.get(key) ?? (await convertToJpeg(source, maxEdgePx, quality));
+  jpegsByKey.set(key, jpeg);
+  return jpeg;
+}
 
 /** Connects one process to the device's state. */
 export function createTestPlatform(
@@ -64,7 +76,7 @@ export function createTestPlatform(
     },
     imageEncoder: {
       encodeJpeg: appProcess.guard(async ({ source, targetPath, maxEdgePx, quality }) => {
-        const jpeg = await convertToJpeg(fileSystem.readFile(source), maxEdgePx, quality);
+        const jpeg = await getCachedJpeg(fileSystem.readFile(source), maxEdgePx, quality);
         await storage.writeFile(targetPath, jpeg.bytes);
         return jpeg.size;
       }),

@@ -4,6 +4,9 @@ import { configure } from '@testing-library/react-native';
 // React captures a stack trace for each element in development, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 
+// The preset wraps Date.now in a mock, which would record each of React's many calls.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // The app updates whenever real database and file work finishes, which no act() scope can enclose.
