@@ -4,6 +4,9 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // Workers inherit the variable. Set TZ to run the suite in another time zone.
 process.env.TZ ??= 'UTC';
 
+// Rendering allocates short-lived objects fast, so workers get a larger young generation.
+process.env.NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
+
 const esmPackagePrefixes = [
   '@expo',
   '@react-native',
@@ -20,6 +23,17 @@ const esmPackagePrefixes = [
 ];
 
 const sharedOptions = {
+  // A global lookup in Jest's vm context calls into Node. These become local variables instead.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'JSON',
+    'Math',
+    'Number',
+    'Object',
+    'String',
+    'Uint8Array',
+  ],
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [
     `/node_modules/(?!${esmPackagePrefixes.join('|')})`,
@@ -31,10 +45,9 @@ const sharedOptions = {
 
 function createScriptTransform(platform) {
   const babelOptions = {
-    presets: ['babel-preset-expo'],
-    // Jest runs CommonJS, where import() is unavailable.
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'metro', platform },
+    configFile: require.resolve('./test/support/setup/babel-config'),
+    // With `engine`, Babel applies only the few transforms that the phone's bundle needs.
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
   };
   return { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] };
 }
