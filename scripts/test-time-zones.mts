@@ -1,4 +1,9 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { text } from 'node:stream/consumers';
+
+import { Semaphore } from 'async-mutex';
 
 const timeZones = [
   'America/New_York',
@@ -15,13 +20,22 @@ const jestArguments = [
   'android',
   '--testPathPattern',
   '\\.zoned\\.test\\.|workbook',
+  // Starting workers costs more than these few files, so the time zones run in parallel instead.
+  '--runInBand',
 ];
 
-for (const timeZone of timeZones) {
-  console.log(`Testing in ${timeZone}`);
-  const { status } = spawnSync('npx', ['jest', ...jestArguments], {
+async function testTimeZone(timeZone: string): Promise<void> {
+  const jest = spawn('npx', ['jest', ...jestArguments], {
     env: { ...process.env, TZ: timeZone },
-    stdio: 'inherit',
+    stdio: ['ignore', 'inherit', 'pipe'],
   });
-  if (status !== 0) process.exitCode = 1;
+  // Jest reports on stderr, which is printed in one piece so that parallel runs do not interleave.
+  const [report, [exitCode]] = await Promise.all([text(jest.stderr), once(jest, 'close')]);
+  console.log(`Tested in ${timeZone}\n${report}`);
+  if (exitCode !== 0) process.exitCode = 1;
 }
+
+const semaphore = new Semaphore(availableParallelism());
+await Promise.all(
+  timeZones.map((timeZone) => semaphore.runExclusive(() => testTimeZone(timeZone))),
+);
