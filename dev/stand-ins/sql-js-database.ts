@@ -15,7 +15,13 @@ function selectRows(connection: SqlJsDatabase, sql: string, values: readonly Sql
   try {
     statement.bind([...values]);
     const rows: SqlRow[] = [];
-    while (statement.step()) rows.push(statement.getAsObject());
+    // getAsObject would decode the column names again for each row.
+    let columnNames: string[] | undefined;
+    while (statement.step()) {
+      columnNames ??= statement.getColumnNames();
+      const cells = statement.get();
+      rows.push(Object.fromEntries(columnNames.map((name, index) => [name, cells[index] ?? null])));
+    }
     return rows;
   } finally {
     statement.free();
