@@ -5,7 +5,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 process.env.TZ ??= 'UTC';
 
 // Rendering allocates short-lived objects fast, so workers get a larger young generation.
-process.env.NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const esmPackagePrefixes = [
   '@expo',
@@ -75,6 +75,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which halves the speed on two.
   maxWorkers: '100%',
+  // A worker that grows to 2 GB needs more than Jest's 500 ms to exit, which it reports as a leak.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...sharedOptions,
