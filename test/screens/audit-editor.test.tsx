@@ -34,6 +34,7 @@ describe('the audit editor', () => {
   it('recovers a new audit after process termination', async () => {
     const app = await renderApp(await createTestDevice());
     await app.press('New audit');
+    app.device.faults.clear();
     await app.type('Title', 'Night shift');
     await waitFor(() => expect(app.device.faults.operations).toContain('COMMIT'));
 
