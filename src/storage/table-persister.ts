@@ -1,10 +1,10 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
 import type { DpcTabular } from 'tinybase/persisters';
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
 import { createStore, type Store, type Tables } from 'tinybase/store';
 
 import { groupRecords } from '../domain/record-list';
-import type { Database, SqlRow, SqlValue } from '../platform/database';
+import type { Database } from '../platform/database';
+import { createPersisterConnection } from './persister-connection';
 import type { TableName } from './tables';
 
 export interface RowKey {
@@ -28,28 +28,6 @@ function createConditions(keys: readonly RowKey[]): [TableName, Condition][] {
   ]);
 }
 
-const transactionStatements = ['BEGIN', 'END', 'ROLLBACK'];
-
-/**
- * The persister issues its statements concurrently, so after one failure the others could commit
- * on their own. Chaining them makes every later statement reject. Its transaction statements only
- * wait for the chain, because the caller's transaction can span several persisters.
- */
-function createChainedConnection(database: Database): SQLiteDatabase {
-  let previousStatement: Promise<unknown> = Promise.resolve();
-  async function getAllAsync(sql: string, parameters: SqlValue[]): Promise<SqlRow[]> {
-    if (transactionStatements.includes(sql)) {
-      await Promise.allSettled([previousStatement]);
-      return [];
-    }
-    const statement = previousStatement.then(() => database.query(sql, parameters));
-    previousStatement = statement;
-    return statement;
-  }
-  // Without auto-load, getAllAsync is the only method of SQLiteDatabase that the persister calls.
-  return { getAllAsync } as SQLiteDatabase;
-}
-
 function rethrowError(error: unknown): never {
   throw error;
 }
@@ -62,7 +40,7 @@ async function runPersister(
 ): Promise<void> {
   const persister = createExpoSqlitePersister(
     store,
-    createChainedConnection(database),
+    createPersisterConnection(database),
     { mode: 'tabular', tables },
     undefined,
     rethrowError,

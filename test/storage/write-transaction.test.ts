@@ -60,6 +60,20 @@ it('keeps both of two concurrent writes to one audit', async () => {
   expect(findings.map(({ findingNumber }) => findingNumber)).toEqual([1, 2]);
 });
 
+it("reads no table's columns when a write is repeated", async () => {
+  const phone = await startServices();
+  const auditId = await seedAudit(phone);
+  const renameAudit = (title) =>
+    changeAudit(phone.context, auditId, (data) => updateAudit(data, { title }));
+  await renameAudit('First');
+  expect(phone.device.faults.operations.join()).toContain('pragma_table_info');
+  phone.device.faults.clear();
+
+  await renameAudit('Second');
+
+  expect(phone.device.faults.operations.join()).not.toContain('pragma_table_info');
+});
+
 it('reads a stored boolean back as a boolean', async () => {
   const phone = await startServices();
   const auditId = await seedAudit(phone);
