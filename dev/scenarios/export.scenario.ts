@@ -39,8 +39,12 @@ export const scenarios: Scenario[] = [
   }),
   createScenario('export-too-large', {
     prepare({ platform: { fileSystem } }) {
-      // Stands for an audit with several hundred photos.
-      fileSystem.readBase64 = async () => 'A'.repeat(4_000_000);
+      const { getFileSize } = fileSystem;
+      // Reduced copies of 3 MB each stand for an audit with several hundred photos.
+      fileSystem.getFileSize = async (path) => {
+        const sizeBytes = await getFileSize.call(fileSystem, path);
+        return sizeBytes !== null && path.startsWith('cache/reduced/') ? 3_000_000 : sizeBytes;
+      };
     },
     expectedText: /Too large for most email/,
   }),
