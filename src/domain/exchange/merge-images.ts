@@ -33,7 +33,6 @@ export function mergePhotos(
     if (stored && !isPreferred(incoming, stored, fileSizes)) continue;
     const { order, image, ...fields } = incoming;
     photosById.set(incoming.id, {
-      ...fields,
       auditId: data.audit.id,
       sortOrder: stored?.sortOrder ?? order,
       filePath: image.path,
@@ -42,6 +41,8 @@ export function mergePhotos(
       markup: [],
       width: image.width,
       height: image.height,
+      // A leading spread would make V8 allocate a hidden class for each photo.
+      ...fields,
     });
   }
   return [...photosById.values()];

@@ -50,7 +50,6 @@ function mergeState(
     throw new Error(`severityIndex ${state.severityIndex} is outside severityNames`);
   }
   return {
-    ...pickFindingContent(stored ?? absentContent),
     id: state.id,
     auditId: audit.id,
     sortOrder: state.order,
@@ -70,6 +69,7 @@ function mergeState(
     listedRevision: state.revision,
     stateRevision: audit.revision,
     createdAt: state.createdAt,
+    ...pickFindingContent(stored ?? absentContent),
   };
 }
 

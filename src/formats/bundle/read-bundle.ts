@@ -122,7 +122,7 @@ async function collectElement<Image>(
   } else if (key === 'photos') {
     const { data, ...photo } = parseBundleValue(bundlePhotoSchema, value, [key, index]);
     assertBase64(data);
-    collected.photos.push({ ...photo, image: await source.stageImage(data, 'jpg') });
+    collected.photos.push({ image: await source.stageImage(data, 'jpg'), ...photo });
     collected.elements.push(photo);
   } else {
     collected.elements.push(retainValue(collected, value));

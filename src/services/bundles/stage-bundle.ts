@@ -46,8 +46,10 @@ async function stageImage(
   const stagedPath = joinPath(workDirectoryPath, `${crypto.createUuid()}.${format}`);
   await fileSystem.writeBase64(stagedPath, base64);
   const header = await fileSystem.readBytes(stagedPath, 0, imageHeaderByteCount);
+  const { width, height } = readImageHeader(header, format);
   return {
-    ...readImageHeader(header, format),
+    width,
+    height,
     byteCount: (await fileSystem.getFileSize(stagedPath)) ?? 0,
     stagedPath,
     path: createImagePath(context, format),
