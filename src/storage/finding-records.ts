@@ -16,16 +16,16 @@ export interface FindingTarget {
 }
 
 const limitedTableNames = recordLimits.map(([tableName]) => tableName);
-const recordCountsSchema = z.record(z.enum(limitedTableNames), z.int());
+const auditRowCountsSchema = z.record(z.enum(limitedTableNames), z.int());
 const idRowSchema = z.object({ id: z.string() });
 
-type RecordCounts = z.infer<typeof recordCountsSchema>;
+type AuditRowCounts = z.infer<typeof auditRowCountsSchema>;
 
-function selectRecordCounts(database: Database, auditId: string): Promise<RecordCounts> {
+function selectAuditRowCounts(database: Database, auditId: string): Promise<AuditRowCounts> {
   const columns = limitedTableNames.map(
     (tableName) => `(SELECT count(*) FROM ${tableName} WHERE auditId = ?1) AS ${tableName}`,
   );
-  return selectOne(database, recordCountsSchema, `SELECT ${columns.join()}`, [auditId]);
+  return selectOne(database, auditRowCountsSchema, `SELECT ${columns.join()}`, [auditId]);
 }
 
 /** Returns the findings that a new one follows: the last in the list and the highest number. */
@@ -83,9 +83,9 @@ export function writeFinding(
   target: FindingTarget,
   applyChange: (storedAudits: AuditData[]) => AuditData[],
 ): Promise<boolean> {
-  let storedCounts: RecordCounts;
+  let storedCounts: AuditRowCounts;
   async function resolveSelections(database: Database): Promise<RowSelection[]> {
-    storedCounts = await selectRecordCounts(database, target.auditId);
+    storedCounts = await selectAuditRowCounts(database, target.auditId);
     return selectFindingRows(database, target);
   }
 

@@ -23,7 +23,11 @@ function toMarkup(value: HtmlValue): string {
 }
 
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  return { markup: toMarkup(literals.map((markup, index) => [{ markup }, values[index] ?? null])) };
+  let markup = '';
+  for (const [index, literal] of literals.entries()) {
+    markup += literal + toMarkup(values[index] ?? null);
+  }
+  return { markup };
 }
 
 /** Renders user text with its line breaks, in its own writing direction. */

@@ -87,13 +87,13 @@ async function importStagedBundle(
   }
   await confirmReimport(snapshot, bundle.bundleId, options);
 
-  const storedImages = new Set(images);
+  const selectedImages = new Set(images);
   async function commitMerge(): Promise<ImportSummary> {
     let dataBefore: AuditData | null = null;
     const [dataAfter] = await changeAudits(context, [auditId], ([stored = null], change) => {
       dataBefore = stored;
       const mergedData = mergeBundle(stored, bundle, fileSizes, change);
-      if (selectUsedImages(bundle, mergedData).some((image) => !storedImages.has(image))) {
+      if (selectUsedImages(bundle, mergedData).some((image) => !selectedImages.has(image))) {
         throw new UserFacingError('This audit has just changed', 'Please import the file again.');
       }
       return [mergedData];

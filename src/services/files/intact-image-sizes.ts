@@ -6,6 +6,8 @@ import { reportProgress, type JobOptions } from './job-progress';
 /** The bytes that start and end each format, one character for each byte. */
 const jpegMarkers = { start: '\xff\xd8\xff', end: '\xff\xd9' };
 const pngMarkers = { start: '\x89PNG', end: 'IEND' };
+/** Holds either start marker. */
+const headerByteCount = 4;
 /** Some encoders write padding after the end marker. */
 const trailerByteCount = 1024;
 const imagesPerBatch = 50;
@@ -27,7 +29,7 @@ export async function readIntactImageSize(
   const sizeBytes = await fileSystem.getFileSize(path);
   if (!sizeBytes) return null;
   const trailerOffset = Math.max(sizeBytes - trailerByteCount, 0);
-  const header = await fileSystem.readBytes(path, 0, pngMarkers.start.length);
+  const header = await fileSystem.readBytes(path, 0, headerByteCount);
   const trailer = await fileSystem.readBytes(path, trailerOffset, trailerByteCount);
   return hasImageMarkers(path, header, trailer) ? sizeBytes : null;
 }

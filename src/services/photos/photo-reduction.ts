@@ -185,14 +185,14 @@ export function createImageSelector(context: PlatformContext, plan: ReductionPla
 /** If space is short, the reader deletes each image's copies, so an export needs only its own size. */
 export function createImageReader(context: PlatformContext, plan: ReductionPlan): ImageReader {
   const selectImage = createImageSelector(context, plan);
-  let keepsCopies: boolean | undefined;
+  let canKeepCopies: boolean | undefined;
   return async (path) => {
     const file = await selectImage(path);
     if (!file) return null;
     const { width, height, sizeBytes } = file;
     const base64 = await context.platform.fileSystem.readBase64(file.path);
-    keepsCopies ??= await canKeepReducedCopies(context);
-    if (!keepsCopies) await deleteReducedCopies(context, path);
+    canKeepCopies ??= await canKeepReducedCopies(context);
+    if (!canKeepCopies) await deleteReducedCopies(context, path);
     return { width, height, sizeBytes, base64 };
   };
 }
